@@ -1,0 +1,35 @@
+import { tzOffset, tzScan } from "@date-fns/tz";
+import { INITIAL_TARIFF } from "@kavli/rules/initial-pricing";
+
+const TIME_ZONE = "Asia/Jerusalem";
+const FIRST_OFFSET_DATE = new Date("2025-01-01T00:00:00Z");
+const OFFSET_YEARS_AHEAD = 10;
+
+/** Reads Israel's UTC offsets from Node's time zone database, so a change in law needs no app release. */
+function readUtcOffsets() {
+  const end = new Date(Date.UTC(new Date().getUTCFullYear() + OFFSET_YEARS_AHEAD, 0));
+  const changes = tzScan(TIME_ZONE, { start: FIRST_OFFSET_DATE, end });
+  return [
+    { from: 0, minutes: tzOffset(TIME_ZONE, FIRST_OFFSET_DATE) },
+    ...changes.map(({ date, offset }) => ({ from: date.getTime(), minutes: offset }))
+  ];
+}
+
+/**
+ * Returns `getPricing()`, which gives { tariffs, utcOffsets }. The result is cached until any
+ * process inserts a row into `tariffs`.
+ */
+export function createPricingReader(database) {
+  let utcOffsets;
+  let cache;
+  return function getPricing() {
+    const { latestId } = database.get("SELECT max(id) AS latestId FROM tariffs");
+    if (cache?.latestId !== latestId) {
+      utcOffsets ??= readUtcOffsets();
+      const rows = database.all("SELECT tariffJson FROM tariffs ORDER BY startsOn");
+      const tariffs = [INITIAL_TARIFF, ...rows.map((row) => JSON.parse(row.tariffJson))];
+      cache = { latestId, pricing: { tariffs, utcOffsets } };
+    }
+    return cache.pricing;
+  };
+}
