@@ -12,10 +12,21 @@ CREATE TABLE users (
     CHECK (profile IN ('regular', 'student', 'senior', 'youth', 'disabled')),
   profileStatus TEXT NOT NULL DEFAULT 'none'
     CHECK (profileStatus IN ('none', 'pending', 'approved', 'rejected')),
+  -- Identifies one version of the details that await approval. A change of details replaces it.
+  profileRequestId TEXT,
+  profileRequestedAt INTEGER,
+  profileReason TEXT,
   language TEXT NOT NULL,
+  -- The notification settings that the rider has set. A missing one is on.
+  notificationsJson TEXT NOT NULL DEFAULT '{}',
   createdAt INTEGER NOT NULL,
   deletedAt INTEGER
 ) STRICT;
+CREATE UNIQUE INDEX users_by_profile_request ON users (profileRequestId)
+  WHERE profileRequestId IS NOT NULL;
+CREATE INDEX pending_users_by_request_time ON users (profileRequestedAt)
+  WHERE profileStatus = 'pending';
+CREATE INDEX approved_users_by_national_id ON users (nationalId) WHERE profileStatus = 'approved';
 
 -- The intervals during which a discount profile was approved. A NULL validUntil is still open.
 CREATE TABLE discount_grants (
@@ -37,3 +48,23 @@ CREATE TABLE devices (
   signedOutAt INTEGER
 ) STRICT;
 CREATE INDEX devices_by_user ON devices (userId);
+
+-- The latest sign-in code of a number, and its wrong tries. Hashes are keyed with SECRET_KEY.
+CREATE TABLE sign_in_codes (
+  phoneHash TEXT PRIMARY KEY,
+  codeHash TEXT NOT NULL,
+  expiresAt INTEGER NOT NULL,
+  failureCount INTEGER NOT NULL DEFAULT 0,
+  lockedUntil INTEGER NOT NULL DEFAULT 0
+) STRICT, WITHOUT ROWID;
+CREATE INDEX sign_in_codes_by_expiry ON sign_in_codes (expiresAt);
+
+-- Codes that were sent and have not led to a sign-in. The send limits count these rows.
+CREATE TABLE code_requests (
+  id INTEGER PRIMARY KEY AUTOINCREMENT,
+  phoneHash TEXT NOT NULL REFERENCES sign_in_codes (phoneHash) ON DELETE CASCADE,
+  addressHash TEXT NOT NULL,
+  createdAt INTEGER NOT NULL
+) STRICT;
+CREATE INDEX code_requests_by_phone ON code_requests (phoneHash, createdAt);
+CREATE INDEX code_requests_by_address ON code_requests (addressHash, createdAt);
