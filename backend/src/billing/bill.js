@@ -1,0 +1,35 @@
+import { calculateBestPrice } from "@kavli/rules/best-price";
+
+import { listBillableRides } from "./period-store.js";
+
+/** Returns { payPerRideAgorot, optimalAgorot, bestPass }, with waivers taken off `optimalAgorot`. */
+export function calculateBill(context, period, rides = listBillableRides(context, period)) {
+  const price = calculateBestPrice(rides, context.getPricing());
+  return { ...price, optimalAgorot: Math.max(0, price.optimalAgorot - period.waivedAgorot) };
+}
+
+function sumNetAgorot(charges) {
+  return charges.reduce(
+    (sum, { kind, amountAgorot }) => sum + (kind === "refund" ? -amountAgorot : amountAgorot),
+    0
+  );
+}
+
+/** Returns the money that has moved: succeeded charges less succeeded refunds. */
+export function sumChargedAgorot(charges) {
+  return sumNetAgorot(charges.filter(({ status }) => status === "succeeded"));
+}
+
+/** Returns what `sumChargedAgorot` will be once every outstanding charge and refund succeeds. */
+export function sumIssuedAgorot(charges) {
+  return sumNetAgorot(charges.filter(({ status }) => status !== "voided"));
+}
+
+export function isChargeOutstanding({ status }) {
+  return status !== "succeeded" && status !== "voided";
+}
+
+/** Returns whether the money of `charge` may or may not have moved. */
+export function isChargeInDoubt({ status }) {
+  return status === "sent" || status === "review";
+}
