@@ -13,3 +13,13 @@ export function recordAuditEntry({ database, clock }, action, details) {
     JSON.stringify(details)
   );
 }
+
+/** Returns the latest `limit` entries whose action starts with `actionPrefix`, newest first. */
+export function listAuditEntries({ database }, { actionPrefix, limit }) {
+  return database.all(
+    `SELECT id, createdAt, operator, action, detailsJson FROM audit_log
+     WHERE instr(action, ?) = 1 ORDER BY id DESC LIMIT ?`,
+    actionPrefix,
+    limit
+  );
+}
