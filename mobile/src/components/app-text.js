@@ -1,0 +1,28 @@
+import { StyleSheet, Text } from "react-native";
+
+import { colors, typography } from "@/design/tokens";
+import { useDirection } from "@/hooks/use-direction";
+
+// Large variants scale less, as the system's own headings do, so that one word fits on a line.
+const MAX_FONT_SCALES = { display: 1.3, title: 1.4, heading: 1.6, tab: 1.2 };
+
+/** Text in the app's typeface and in the direction of the rider's language. */
+export function AppText({ variant = "body", color = "text", isCentered, style, ...textProps }) {
+  const writingDirection = useDirection();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      style={[
+        typography[variant],
+        { color: colors[color], writingDirection },
+        isCentered && styles.centered,
+        style
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: "center" }
+});

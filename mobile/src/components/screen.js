@@ -1,0 +1,83 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { useState } from "react";
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { ScreenHeader } from "@/components/screen-header";
+import { colors, gradients, spacing } from "@/design/tokens";
+import { useBottomClearance } from "@/hooks/use-bottom-clearance";
+
+function ScrollableContent({ onRefresh, style, children }) {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function handleRefresh() {
+    setIsRefreshing(true);
+    try {
+      await onRefresh();
+    } finally {
+      setIsRefreshing(false);
+    }
+  }
+
+  const refreshControl = onRefresh && (
+    <RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} tintColor={colors.accent} />
+  );
+  return (
+    <ScrollView
+      contentContainerStyle={[styles.scrollContent, style]}
+      indicatorStyle="white"
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/**
+ * The frame of every screen. `footer` stays above the keyboard and the home indicator. A screen
+ * with its own list sets `isScrollable` to false and pads that list with `useBottomClearance`.
+ */
+export function Screen({
+  isTab = false,
+  hasBack = !isTab,
+  isScrollable = true,
+  onRefresh,
+  footer,
+  contentStyle,
+  children,
+  ...headerProps
+}) {
+  const insets = useSafeAreaInsets();
+  const bottomClearance = useBottomClearance({ isTab });
+  const paddingBottom = footer ? spacing.lg : bottomClearance;
+  const hasHeader = hasBack || Boolean(headerProps.title);
+  return (
+    <LinearGradient colors={gradients.background} style={styles.fill}>
+      {/* Android draws edge to edge and does not resize the window, so it needs padding too. */}
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
+        {hasHeader && <ScreenHeader hasBack={hasBack} {...headerProps} />}
+        {isScrollable ? (
+          <ScrollableContent
+            onRefresh={onRefresh}
+            style={[styles.content, { paddingBottom }, contentStyle]}
+          >
+            {children}
+          </ScrollableContent>
+        ) : (
+          <View style={[styles.fill, styles.content, contentStyle]}>{children}</View>
+        )}
+        {Boolean(footer) && (
+          <View style={[styles.footer, { paddingBottom: bottomClearance }]}>{footer}</View>
+        )}
+      </KeyboardAvoidingView>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  scrollContent: { flexGrow: 1 },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md }
+});

@@ -1,0 +1,88 @@
+import X from "lucide-react-native/icons/x";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { ReactNativeModal } from "react-native-modal";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppText } from "@/components/app-text";
+import { IconButton } from "@/components/icon-button";
+import { IconCircle } from "@/components/icon-circle";
+import { colors, durations, radii, sizes, spacing, toneColors } from "@/design/tokens";
+import { useBottomClearance } from "@/hooks/use-bottom-clearance";
+import { useReducedMotion } from "@/hooks/use-reduced-motion";
+
+// react-native-modal replaces a duration of 0 with its default.
+const REDUCED_MOTION_DURATION_MS = 1;
+
+/** A bottom sheet. `onClose` asks to close it, and `onHidden` runs once it has left the screen. */
+export function Sheet({
+  isVisible,
+  onClose,
+  onHidden,
+  title,
+  message,
+  icon,
+  tone = "info",
+  children
+}) {
+  const { t } = useTranslation();
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomClearance();
+  const durationMs = useReducedMotion() ? REDUCED_MOTION_DURATION_MS : durations.medium;
+  return (
+    <ReactNativeModal
+      aria-label={title}
+      isVisible={isVisible}
+      onBackButtonPress={onClose}
+      onBackdropPress={onClose}
+      onModalHide={onHidden}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={durationMs}
+      backdropColor={colors.scrim}
+      backdropOpacity={1}
+      deviceHeight={frame.height}
+      statusBarTranslucent
+      navigationBarTranslucent
+      style={[styles.modal, { marginTop: insets.top + spacing.xl }]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.sheet} onAccessibilityEscape={onClose}>
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom }]}
+        >
+          <View style={styles.header}>
+            {icon && <IconCircle icon={icon} color={toneColors[tone]} size={sizes.touchTarget} />}
+            <AppText role="heading" variant="heading" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon={X} label={t("actions.close")} onPress={onClose} />
+          </View>
+          {Boolean(message) && (
+            <AppText color="textSoft" style={styles.message}>
+              {message}
+            </AppText>
+          )}
+          {children}
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </ReactNativeModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { justifyContent: "flex-end", margin: 0 },
+  sheet: {
+    flexShrink: 1,
+    borderTopStartRadius: radii.xl,
+    borderTopEndRadius: radii.xl,
+    backgroundColor: colors.surfaceSolid
+  },
+  content: { gap: spacing.md, padding: spacing.xl },
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  title: { flex: 1 },
+  message: { marginBottom: spacing.sm }
+});
