@@ -1,0 +1,2 @@
+// PLACEHOLDER: the owner replaces this file.
+export function registerNetworkCommands() {}
