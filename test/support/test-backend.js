@@ -3,26 +3,17 @@ import os from "node:os";
 import path from "node:path";
 
 import { createLogger } from "../../backend/src/core/logger.js";
-import { createOutput } from "../../backend/src/office/output.js";
-import { createOfficeProgram } from "../../backend/src/office/program.js";
 import { importSampleNetwork } from "../../dev/network/sample-network.js";
 import { advanceClock } from "../../dev/server/advance-clock.js";
 import { createApiClient, signUpRider } from "../../dev/server/api-client.js";
+import { createManualClock } from "../../dev/server/manual-clock.js";
+import { runOffice } from "../../dev/server/run-office.js";
 import { startStack } from "../../dev/server/stack.js";
+
+export { createManualClock };
 
 /** Sunday, 10:00 in Israel. */
 export const DEFAULT_TEST_TIME = "2027-01-10T08:00:00Z";
-
-/** Returns a clock that stays at `isoTime` until `setTime` is called. */
-export function createManualClock(isoTime) {
-  let currentTime = Date.parse(isoTime);
-  return {
-    now: () => currentTime,
-    setTime(timestamp) {
-      currentTime = timestamp;
-    }
-  };
-}
 
 /**
  * Starts the real backend over HTTP, with a temporary database, the sample network and fake outside
@@ -61,15 +52,7 @@ export async function createTestBackend({
     },
     advanceClockTo: (isoTime) => advanceClock(stack, Date.parse(isoTime)),
     advanceClockBy: (durationMs) => advanceClock(stack, clock.now() + durationMs),
-    /** Runs an office command in this process. Resolves to its stdout, or rejects with its error. */
-    async runOffice(...commandArguments) {
-      const chunks = [];
-      const stdout = { write: (text) => chunks.push(text) };
-      const output = createOutput({ stdout, stderr: { write() {} } });
-      const program = createOfficeProgram({ getContext: () => stack.context, output });
-      await program.parseAsync(commandArguments, { from: "user" });
-      return chunks.join("");
-    },
+    runOffice: (...commandArguments) => runOffice(stack.context, commandArguments),
     /** Stops the backend and the fakes, and starts them again on the same data and port. */
     async restart() {
       await stack.close();

@@ -8,10 +8,12 @@ import { registerNetworkCommands } from "../network/commands.js";
 import { registerSurveyCommands } from "../surveys/commands.js";
 import { registerTariffCommands } from "../tariffs/commands.js";
 import { registerMaintenanceCommands } from "./commands.js";
+import { registerRiderCommands } from "./rider-commands.js";
 
 const COMMAND_REGISTRARS = [
   registerNetworkCommands,
   registerTariffCommands,
+  registerRiderCommands,
   registerAccountCommands,
   registerBillingCommands,
   registerFeedbackCommands,
