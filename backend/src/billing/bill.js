@@ -1,4 +1,5 @@
 import { calculateBestPrice } from "@kavli/rules/best-price";
+import { canCancelRide } from "@kavli/rules/ride-lifecycle";
 
 import { listBillableRides } from "./period-store.js";
 
@@ -6,6 +7,11 @@ import { listBillableRides } from "./period-store.js";
 export function calculateBill(context, period, rides = listBillableRides(context, period)) {
   const price = calculateBestPrice(rides, context.getPricing());
   return { ...price, optimalAgorot: Math.max(0, price.optimalAgorot - period.waivedAgorot) };
+}
+
+/** Returns the ride among `rides` that its rider can still cancel for free, or undefined. */
+export function findCancellableRide(rides, now) {
+  return rides.find((ride) => ride.state === "active" && canCancelRide(ride, now));
 }
 
 function sumNetAgorot(charges) {
@@ -27,9 +33,4 @@ export function sumIssuedAgorot(charges) {
 
 export function isChargeOutstanding({ status }) {
   return status !== "succeeded" && status !== "voided";
-}
-
-/** Returns whether the money of `charge` may or may not have moved. */
-export function isChargeInDoubt({ status }) {
-  return status === "sent" || status === "review";
 }

@@ -4,6 +4,13 @@ export function findCharge({ database }, chargeId) {
   return database.get("SELECT * FROM charges WHERE id = ?", chargeId);
 }
 
+export function findSentRefund({ database }, refundedChargeId) {
+  return database.get(
+    "SELECT * FROM charges WHERE refundedChargeId = ? AND kind = 'refund' AND status = 'sent'",
+    refundedChargeId
+  );
+}
+
 /** Returns the charges and refunds of a period, oldest first. */
 export function listPeriodCharges({ database }, periodId) {
   return database.all("SELECT * FROM charges WHERE periodId = ? ORDER BY sequenceNumber", periodId);
@@ -59,10 +66,10 @@ export function hasFailedCharges({ database }, userId) {
   return database.get(sql, userId) !== undefined;
 }
 
-/** Makes every failed charge of the rider due now. */
-export function rescheduleFailedCharges({ database, clock }, userId) {
+/** Sets the `dueAt` of every failed charge of the rider. Null stops their retries. */
+export function rescheduleFailedCharges({ database }, userId, dueAt) {
   const sql = "UPDATE charges SET dueAt = ? WHERE userId = ? AND status = 'failed'";
-  database.run(sql, clock.now(), userId);
+  database.run(sql, dueAt, userId);
 }
 
 /** Moves the `dueAt` of a charge that is still scheduled. */

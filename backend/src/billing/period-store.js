@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { getPeriodCloseTimestamp, getPeriodDates } from "@kavli/rules/periods";
-import { getIsraelDate, getIsraelTimestamp } from "@kavli/rules/time";
+import { getPeriodAt, getPeriodCloseTimestamp, getPeriodOpenTimestamp } from "@kavli/rules/periods";
 
 import { getNextDailyRunTimestamp } from "./daily-schedule.js";
 
@@ -32,9 +31,9 @@ export function ensurePeriod({ database, getPricing }, userId, timestamp) {
   if (period && timestamp < period.closesAt) return period.id;
 
   const { utcOffsets } = getPricing();
-  const { start, end } = getPeriodDates(getIsraelDate(timestamp, utcOffsets));
+  const { start, end } = getPeriodAt(timestamp, utcOffsets);
   const id = randomUUID();
-  const opensAt = getIsraelTimestamp(start, "00:00", utcOffsets);
+  const opensAt = getPeriodOpenTimestamp({ start }, utcOffsets);
   const closesAt = getPeriodCloseTimestamp({ end }, utcOffsets);
   database.run(
     `INSERT INTO periods (id, userId, start, end, opensAt, closesAt, settlementDueAt)
@@ -53,11 +52,11 @@ export function updatePeriod({ database }, periodId, changes) {
 /** Schedules the billing of a change: the next daily run, or a settlement if the period closed. */
 export function markPeriodChanged(context, periodId) {
   const now = context.clock.now();
-  const { closesAt, dailyDueAt } = context.database.get(
-    "SELECT closesAt, dailyDueAt FROM periods WHERE id = ?",
+  const { state, closesAt, dailyDueAt } = context.database.get(
+    "SELECT state, closesAt, dailyDueAt FROM periods WHERE id = ?",
     periodId
   );
-  if (now >= closesAt) {
+  if (state !== "open" || now >= closesAt) {
     updatePeriod(context, periodId, { state: "calculating", settlementDueAt: now });
   } else if (dailyDueAt === null) {
     const { utcOffsets } = context.getPricing();

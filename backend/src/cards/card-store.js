@@ -73,10 +73,10 @@ export function markCardRemoved({ database, clock }, cardId) {
   );
 }
 
-/** Returns up to `limit` { id, dueAt } of the active cards that expire first. */
+/** Returns up to `limit` { id, expiresAt } of the active cards that expire first. */
 export function listCardExpiries({ database }, limit) {
   return database.all(
-    `SELECT id, expiresAt AS dueAt FROM cards WHERE status = 'active' AND removedAt IS NULL
+    `SELECT id, expiresAt FROM cards WHERE status = 'active' AND removedAt IS NULL
      ORDER BY expiresAt LIMIT ?`,
     limit
   );

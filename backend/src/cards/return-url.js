@@ -1,17 +1,14 @@
 const APP_PROTOCOL = "kavli:";
-const SAME_HOST_PROTOCOLS = ["https:", "http:", "exp:"];
+const NETWORK_PROTOCOLS = ["https:", "http:", "exp:"];
+const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1"];
 
-const normalizeHostname = ({ hostname }) => (hostname === "localhost" ? "127.0.0.1" : hostname);
-
-/** Returns whether `returnUrl` has the app's scheme or the host name of `publicUrl`. */
+/** Returns whether `returnUrl` leads to the app, the host of `publicUrl` or the rider's device. */
 export function isReturnUrlAllowed(returnUrl, publicUrl) {
   if (!URL.canParse(returnUrl)) return false;
-  const url = new URL(returnUrl);
-  if (url.protocol === APP_PROTOCOL) return true;
-  return (
-    SAME_HOST_PROTOCOLS.includes(url.protocol) &&
-    normalizeHostname(url) === normalizeHostname(new URL(publicUrl))
-  );
+  const { protocol, hostname } = new URL(returnUrl);
+  if (protocol === APP_PROTOCOL) return true;
+  const allowedHostnames = [new URL(publicUrl).hostname, ...LOOPBACK_HOSTNAMES];
+  return NETWORK_PROTOCOLS.includes(protocol) && allowedHostnames.includes(hostname);
 }
 
 /** Returns the `returnUrl` of `session` with the query parameters `session` and `state`. */

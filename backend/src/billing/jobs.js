@@ -1,0 +1,53 @@
+import { CARD_EXPIRY_JOB } from "../cards/jobs.js";
+import { listScheduledCharges, postponeCharge } from "./charge-store.js";
+import { processCharge } from "./collection.js";
+import { performDailyRun } from "./daily-run.js";
+import {
+  findPeriod,
+  listScheduledDailyRuns,
+  listScheduledSettlements,
+  updatePeriod
+} from "./period-store.js";
+import { createRowJob } from "./row-job.js";
+import { settlePeriod } from "./settlement.js";
+
+export const MAX_CONCURRENT_GATEWAY_CALLS = 64;
+// Periods processed together share one commit, and block the event loop until it ends.
+const PERIODS_PER_COMMIT = 24;
+
+function createPeriodJob({ name, dueColumn, listScheduled, processPeriod }) {
+  return createRowJob({
+    name,
+    concurrency: PERIODS_PER_COMMIT,
+    listScheduled,
+    processRow: (context, periodId) =>
+      context.database.enqueueTransaction(() =>
+        processPeriod(context, findPeriod(context, periodId))
+      ),
+    postponeRow: (context, periodId, dueAt) =>
+      updatePeriod(context, periodId, { [dueColumn]: dueAt })
+  });
+}
+
+export const BILLING_JOBS = [
+  CARD_EXPIRY_JOB,
+  createPeriodJob({
+    name: "daily-run",
+    dueColumn: "dailyDueAt",
+    listScheduled: listScheduledDailyRuns,
+    processPeriod: performDailyRun
+  }),
+  createPeriodJob({
+    name: "settlement",
+    dueColumn: "settlementDueAt",
+    listScheduled: listScheduledSettlements,
+    processPeriod: settlePeriod
+  }),
+  createRowJob({
+    name: "collection",
+    concurrency: MAX_CONCURRENT_GATEWAY_CALLS,
+    listScheduled: listScheduledCharges,
+    processRow: processCharge,
+    postponeRow: postponeCharge
+  })
+];
