@@ -1,5 +1,8 @@
 import { randomUUID } from "node:crypto";
 
+const SELECT_WITH_RIDER_LANGUAGE =
+  "SELECT feedback.*, language FROM feedback JOIN users ON users.id = userId";
+
 /** Inserts an open feedback row and returns it. */
 export function insertFeedback({ database, clock }, { userId, rideId, kind, category, text }) {
   return database.get(
@@ -10,7 +13,7 @@ export function insertFeedback({ database, clock }, { userId, rideId, kind, cate
 }
 
 export function findFeedback({ database }, feedbackId) {
-  return database.get("SELECT * FROM feedback WHERE id = ?", feedbackId);
+  return database.get(`${SELECT_WITH_RIDER_LANGUAGE} WHERE feedback.id = ?`, feedbackId);
 }
 
 /** Returns the latest `limit` feedback rows of a rider, newest first. */
@@ -25,8 +28,8 @@ export function listUserFeedback({ database }, userId, limit) {
 /** Returns the oldest `limit` open disputes, or open messages if `isDispute` is false. */
 export function listOpenFeedback({ database }, { isDispute, limit }) {
   return database.all(
-    `SELECT * FROM feedback WHERE answeredAt IS NULL AND (kind <> 'message') = ?
-     ORDER BY createdAt LIMIT ?`,
+    `${SELECT_WITH_RIDER_LANGUAGE} WHERE answeredAt IS NULL AND (kind <> 'message') = ?
+     ORDER BY feedback.createdAt LIMIT ?`,
     Number(isDispute),
     limit
   );
