@@ -28,6 +28,8 @@ export default defineConfig([
     rules: {
       "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
       "prefer-const": "error",
+      // `fc.assert` and `express.json` are how those libraries document their use.
+      "import/no-named-as-default-member": "off",
       // Metro and Jest resolve the "@/" prefix, and fail on a wrong path.
       "import/no-unresolved": ["error", { ignore: ["^@/"] }]
     }

@@ -45,7 +45,15 @@ export const rideEventSchema = z.discriminatedUnion("type", [
   signatureSchema.extend({ type: z.enum(["end", "cancel"]), rideId: uuidSchema })
 ]);
 
-export const startRideRequestSchema = signatureSchema.partial().extend({
+// POST and PATCH /rides take the signature fields all together or not at all.
+const optionalSignatureSchema = signatureSchema
+  .partial()
+  .refine(
+    (body) => body.signature === undefined || (body.eventId && body.deviceId && body.occurredAt),
+    { path: ["signature"], message: "signature requires eventId, deviceId and occurredAt" }
+  );
+
+export const startRideRequestSchema = optionalSignatureSchema.safeExtend({
   id: uuidSchema,
   validatorCode: validatorCodeSchema,
   boardingCode: validatorCodeSchema.optional(),
@@ -53,9 +61,8 @@ export const startRideRequestSchema = signatureSchema.partial().extend({
   toVisit: visitSchema.optional()
 });
 
-export const updateRideRequestSchema = signatureSchema
-  .partial()
-  .extend({
+export const updateRideRequestSchema = optionalSignatureSchema
+  .safeExtend({
     toStopId: stopIdSchema.optional(),
     toVisit: visitSchema.optional(),
     state: z.enum(Object.values(RIDE_STATE_BY_EVENT_TYPE)).optional()

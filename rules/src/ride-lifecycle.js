@@ -79,8 +79,7 @@ function applyCorrection(ride, { trip, timestamp }, fareTerms) {
 
 function applyRiderEvent(ride, { type, trip, timestamp }, fareTerms) {
   // An event that shares its timestamp with the end of the ride still applies.
-  const wasOpen = ride.state !== "cancelled" && timestamp <= (ride.endedAt ?? getValidUntil(ride));
-  if (!wasOpen) return ride;
+  if (timestamp > (ride.endedAt ?? getValidUntil(ride))) return ride;
   if (type === "change") {
     return trip.boardingCode === ride.boardingCode ? setTrip(ride, trip, fareTerms) : ride;
   }
@@ -109,6 +108,7 @@ export function createRide(startEvent, fareContext) {
 
 /** Returns `ride` after `event`, which is of any type but start. */
 export function applyRideEvent(ride, event, fareContext) {
+  if (ride.state === "cancelled" && !event.overridesCancellation) return ride;
   const fareTerms = getFareTerms(fareContext, ride.startedAt);
   switch (event.type) {
     case "inspect":

@@ -48,6 +48,12 @@ export const RIDE_REFUSAL_MESSAGES = {
     ar: "لم يعد بالإمكان إلغاء هذه الرحلة مجانًا",
     ru: "Эту поездку уже нельзя отменить бесплатно"
   },
+  too_many_changes: {
+    en: "This ride was changed too many times",
+    he: "הנסיעה הזאת שונתה יותר מדי פעמים",
+    ar: "عُدّلت هذه الرحلة مرات كثيرة جدًا",
+    ru: "Эту поездку меняли слишком много раз"
+  },
   unknown_validator: {
     en: "No line or station has this code",
     he: "אין קו או תחנה עם הקוד הזה",
@@ -65,6 +71,12 @@ export const RIDE_REFUSAL_MESSAGES = {
     he: "לא הצלחנו לאמת שהנסיעה נשלחה מהטלפון שלך",
     ar: "تعذّر التحقق من أن هذه الرحلة أُرسلت من هاتفك",
     ru: "Не удалось подтвердить, что поездка отправлена с вашего телефона"
+  },
+  sign_in_required: {
+    en: "Sign in again to continue",
+    he: "כדי להמשיך יש להיכנס שוב",
+    ar: "سجّل الدخول مجددًا للمتابعة",
+    ru: "Войдите снова, чтобы продолжить"
   },
   storage_failed: {
     en: "This could not be saved on your phone. Free some space and try again",

@@ -32,6 +32,12 @@ function hasAscendingLimits(bands) {
 
 const hasUniqueIds = (passes) => new Set(passes.map((pass) => pass.id)).size === passes.length;
 
+// The state space of the best price search multiplies with each multi-day pass length.
+function hasFewMultiDayLengths(passes) {
+  const lengths = passes.map(({ days }) => days);
+  return new Set(lengths.filter((days) => days > 1 && days < MONTHLY_PASS_DAYS)).size <= 2;
+}
+
 export const tariffSchema = z.strictObject({
   startsOn: z.iso.date(),
   bands: z
@@ -39,7 +45,11 @@ export const tariffSchema = z.strictObject({
     .max(20)
     .refine(hasAscendingLimits, "maxKm must increase from each band to the next")
     .refine((bands) => bands.at(-1)?.maxKm === null, "maxKm of the last band must be null"),
-  passes: z.array(passSchema).max(40).refine(hasUniqueIds, "id must be unique among passes"),
+  passes: z
+    .array(passSchema)
+    .max(40)
+    .refine(hasUniqueIds, "id must be unique among passes")
+    .refine(hasFewMultiDayLengths, "days may take at most 2 values besides 1 and 31"),
   discounts: z.record(z.enum(DISCOUNT_PROFILES), z.int().min(0).max(100))
 });
 
