@@ -8,7 +8,7 @@ import * as z from "zod";
 
 import { ApiError, NOT_FOUND } from "../core/errors.js";
 import { parseRequest } from "../core/request.js";
-import { UNKNOWN_VALIDATOR } from "./errors.js";
+import { createRideError } from "../rides/errors.js";
 import { findCompressedPart } from "./network-store.js";
 
 const MAX_QUERY_LENGTH = 100;
@@ -30,7 +30,7 @@ export function registerNetworkRoutes({ app, context: { network }, requireRider 
   app.get("/validators/:code", requireRider, (request, response) => {
     const code = parseValidatorCode(request.params.code);
     const boarding = code && network.resolveValidator(code);
-    if (!boarding) throw new ApiError(UNKNOWN_VALIDATOR);
+    if (!boarding) throw createRideError("unknown_validator");
     response.json({ ...boarding, destinations: listDestinations(boarding) });
   });
 

@@ -53,6 +53,8 @@ function parseCsv(stream, fileName, onRow) {
     });
     Papa.parse(stream, {
       delimiter: ",",
+      // Despite its name, the split-based fast mode is the slower one on short fields.
+      fastMode: false,
       beforeFirstChunk: (text) => text.replace(/^\ufeff/, ""),
       chunk: handleChunk,
       complete: resolve,

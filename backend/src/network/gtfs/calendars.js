@@ -1,11 +1,13 @@
-import { addUniqueItem, parseDate, parseEnum } from "./fields.js";
+import { addUniqueItem, parseDate, parseIntegerInRange } from "./fields.js";
 
 const WEEKDAYS = ["sunday", "monday", "tuesday", "wednesday", "thursday", "friday", "saturday"];
 const CALENDAR_COLUMNS = ["service_id", ...WEEKDAYS, "start_date", "end_date"];
 const CALENDAR_DATE_COLUMNS = ["service_id", "date", "exception_type"];
 
 function parseCalendar(record) {
-  const flags = WEEKDAYS.map((weekday) => parseEnum(weekday, record[weekday], { 0: 0, 1: 1 }));
+  const flags = WEEKDAYS.map((weekday) =>
+    parseIntegerInRange(weekday, record[weekday], { min: 0, max: 1 })
+  );
   return {
     serviceId: record.service_id,
     weekdayMask: flags.reduce((mask, flag, index) => mask | (flag << index), 0),
@@ -15,10 +17,14 @@ function parseCalendar(record) {
 }
 
 function parseCalendarDate(record) {
+  const exceptionType = parseIntegerInRange("exception_type", record.exception_type, {
+    min: 1,
+    max: 2
+  });
   return {
     serviceId: record.service_id,
     date: parseDate("date", record.date),
-    isAdded: parseEnum("exception_type", record.exception_type, { 1: 1, 2: 0 })
+    isAdded: Number(exceptionType === 1)
   };
 }
 

@@ -3,27 +3,49 @@ import * as z from "zod";
 
 import { createFieldError } from "./feed-errors.js";
 
-const TIME_PATTERN = /^(\d{1,3}):([0-5]\d):([0-5]\d)$/;
+const ZERO_CHAR_CODE = "0".charCodeAt(0);
+const MAX_INTEGER = 2 ** 31 - 1;
+const MAX_HOURS = 99;
 const isoDateSchema = z.iso.date();
 
+/**
+ * Returns the number in `text` from index `start` up to `end`, or NaN unless it is all digits.
+ * It runs millions of times an import, where a regular expression costs seconds.
+ */
+function readDigits(text, start, end) {
+  let value = start < end ? 0 : NaN;
+  for (let index = start; index < end; index += 1) {
+    const digit = text.charCodeAt(index) - ZERO_CHAR_CODE;
+    value = digit >= 0 && digit <= 9 ? value * 10 + digit : NaN;
+  }
+  return value;
+}
+
 export function parseInteger(column, text) {
-  if (!/^\s*\d{1,9}\s*$/.test(text)) throw createFieldError(column, text, "is not a whole number");
-  return Number(text);
+  const digits = text.trim();
+  const value = readDigits(digits, 0, digits.length);
+  if (value <= MAX_INTEGER) return value;
+  throw createFieldError(column, text, "is not a whole number");
 }
 
-/** Returns the entry of `valuesByText` for `text`. */
-export function parseEnum(column, text, valuesByText) {
-  const key = text.trim();
-  if (Object.hasOwn(valuesByText, key)) return valuesByText[key];
-  const allowedTexts = Object.keys(valuesByText).filter(Boolean).join(", ");
-  throw createFieldError(column, text, `is not one of ${allowedTexts}`);
+export function parseIntegerInRange(column, text, { min, max }) {
+  const value = parseInteger(column, text);
+  if (value >= min && value <= max) return value;
+  throw createFieldError(column, text, `is not a whole number from ${min} to ${max}`);
 }
 
-/** Returns the seconds of an HH:MM:SS time, whose hours may pass 24. */
+/** Returns the seconds of an H:MM:SS or HH:MM:SS time, whose hours may pass 24. */
 export function parseTime(column, text) {
-  const match = TIME_PATTERN.exec(text.trim());
-  if (!match) throw createFieldError(column, text, "is not a time in the form HH:MM:SS");
-  return Number(match[1]) * 3600 + Number(match[2]) * 60 + Number(match[3]);
+  const time = text.trim();
+  const hoursEnd = time.length - ":MM:SS".length;
+  const hours = readDigits(time, 0, hoursEnd);
+  const minutes = readDigits(time, hoursEnd + 1, hoursEnd + 3);
+  const seconds = readDigits(time, hoursEnd + 4, time.length);
+  const hasColons = time[hoursEnd] === ":" && time[hoursEnd + 3] === ":";
+  if (hasColons && hours <= MAX_HOURS && minutes < 60 && seconds < 60) {
+    return hours * 3600 + minutes * 60 + seconds;
+  }
+  throw createFieldError(column, text, "is not a time in the form HH:MM:SS");
 }
 
 /** Converts a YYYYMMDD date to YYYY-MM-DD. */

@@ -4,36 +4,25 @@
  * their start time share one string.
  */
 import { NO_DROP_OFF, NO_PICKUP, packIntegers, unpackIntegers } from "../network-file.js";
-import { getReferencedItem, parseEnum, parseInteger, parseTime } from "./fields.js";
+import { getReferencedItem, parseInteger, parseIntegerInRange, parseTime } from "./fields.js";
 
 const REQUIRED_COLUMNS = ["trip_id", "arrival_time", "departure_time", "stop_id", "stop_sequence"];
 const INTEGERS_PER_ROW = 5;
+const SERVICE_TYPE_RANGE = { min: 0, max: 3 };
 
-/** Caches `parse(column, text, ...extraArguments)`: millions of rows repeat a few thousand texts. */
-function createCachedParser(parse, column, ...extraArguments) {
-  const valuesByText = new Map();
-  return function parseText(text = "") {
-    let value = valuesByText.get(text);
-    if (value === undefined) {
-      value = parse(column, text, ...extraArguments);
-      valuesByText.set(text, value);
-    }
-    return value;
-  };
+/** Reads an optional pickup_type or drop_off_type. Only 1 forbids: 2 and 3 mean "on request". */
+function isForbidden(column, text = "") {
+  return text.trim() !== "" && parseIntegerInRange(column, text, SERVICE_TYPE_RANGE) === 1;
 }
 
-/** Only type 1 forbids. Types 2 and 3 mean "on request". */
-function createRestrictionParser(column, flag) {
-  return createCachedParser(parseEnum, column, { "": 0, 0: 0, 1: flag, 2: 0, 3: 0 });
+function parseRestriction(fields, columns) {
+  const isPickupForbidden = isForbidden("pickup_type", fields[columns.pickup_type]);
+  const isDropOffForbidden = isForbidden("drop_off_type", fields[columns.drop_off_type]);
+  return (isPickupForbidden ? NO_PICKUP : 0) | (isDropOffForbidden ? NO_DROP_OFF : 0);
 }
 
 /** Sets `segments` on each trip of `tripsById`. A trip whose rows are adjacent gets one segment. */
 export async function readStopTimes(archive, { tripsById, stopsById }) {
-  const parseSequence = createCachedParser(parseInteger, "stop_sequence");
-  const parseArrival = createCachedParser(parseTime, "arrival_time");
-  const parseDeparture = createCachedParser(parseTime, "departure_time");
-  const parsePickup = createRestrictionParser("pickup_type", NO_PICKUP);
-  const parseDropOff = createRestrictionParser("drop_off_type", NO_DROP_OFF);
   const sharedStrings = new Map();
   let segment = null;
 
@@ -52,19 +41,17 @@ export async function readStopTimes(archive, { tripsById, stopsById }) {
 
   await archive.readRows("stop_times.txt", REQUIRED_COLUMNS, (fields, columns, lineNumber) => {
     const tripId = fields[columns.trip_id];
-    const arrivalText = fields[columns.arrival_time];
-    const departureText = fields[columns.departure_time];
-    const arrival = parseArrival(arrivalText);
-    const departure = departureText === arrivalText ? arrival : parseDeparture(departureText);
+    const arrival = parseTime("arrival_time", fields[columns.arrival_time]);
+    const departure = parseTime("departure_time", fields[columns.departure_time]);
     if (tripId !== segment?.tripId) {
       finishSegment();
       const trip = getReferencedItem("trip_id", tripId, tripsById, "trips.txt");
       segment = { tripId, trip, integers: [], startSeconds: departure, lineNumber };
     }
     segment.integers.push(
-      parseSequence(fields[columns.stop_sequence]),
+      parseInteger("stop_sequence", fields[columns.stop_sequence]),
       getReferencedItem("stop_id", fields[columns.stop_id], stopsById, "stops.txt").rowIndex,
-      parsePickup(fields[columns.pickup_type]) | parseDropOff(fields[columns.drop_off_type]),
+      parseRestriction(fields, columns),
       arrival - segment.startSeconds,
       departure - segment.startSeconds
     );
