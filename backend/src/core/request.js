@@ -9,6 +9,11 @@ export function getRequestLanguage(request) {
   return language === "iw" ? "he" : language;
 }
 
+/** Returns the token in the Authorization header, or undefined. */
+export function getBearerToken(request) {
+  return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
+}
+
 function createFieldMessages(field) {
   const entries = LANGUAGES.map((language) => [
     language,

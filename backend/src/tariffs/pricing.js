@@ -17,18 +17,18 @@ function readUtcOffsets() {
 
 /**
  * Returns `getPricing()`, which gives { tariffs, utcOffsets }. The result is cached until any
- * process inserts a row into `tariffs`.
+ * process inserts or deletes a row of `tariffs`.
  */
 export function createPricingReader(database) {
   let utcOffsets;
   let cache;
   return function getPricing() {
-    const { latestId } = database.get("SELECT max(id) AS latestId FROM tariffs");
-    if (cache?.latestId !== latestId) {
+    const { tariffIds } = database.get("SELECT group_concat(id) AS tariffIds FROM tariffs");
+    if (cache?.tariffIds !== tariffIds) {
       utcOffsets ??= readUtcOffsets();
       const rows = database.all("SELECT tariffJson FROM tariffs ORDER BY startsOn");
       const tariffs = [INITIAL_TARIFF, ...rows.map((row) => JSON.parse(row.tariffJson))];
-      cache = { latestId, pricing: { tariffs, utcOffsets } };
+      cache = { tariffIds, pricing: { tariffs, utcOffsets } };
     }
     return cache.pricing;
   };

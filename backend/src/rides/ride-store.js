@@ -1,0 +1,99 @@
+import { getPeriodCloseTimestamp, getPeriodOpenTimestamp } from "@kavli/rules/periods";
+
+const COLUMNS = [
+  "id",
+  "userId",
+  "periodId",
+  "state",
+  "startedAt",
+  "endedAt",
+  "mode",
+  "distanceKm",
+  "discountPercent",
+  "priceAgorot",
+  "fareAgorot",
+  "transferCreditAgorot",
+  "basePriceAgorot",
+  "bandMaxKm",
+  "profile",
+  "inspectedDistanceKm",
+  "durationSeconds",
+  "validatorCode",
+  "boardingCode",
+  "lineId",
+  "fromStopId",
+  "toStopId",
+  "toVisit",
+  "deviceId",
+  "inspectionSeed"
+];
+
+// These columns are indexed, and an UPDATE that names a column rewrites its index entries.
+const IMMUTABLE_COLUMNS = ["id", "userId", "periodId", "startedAt"];
+
+const ASSIGNMENTS = [...COLUMNS, "labelsJson"]
+  .filter((column) => !IMMUTABLE_COLUMNS.includes(column))
+  .map((column) => `${column} = excluded.${column}`);
+
+const SAVE_RIDE_SQL = `
+  INSERT INTO rides (${COLUMNS.join(", ")}, labelsJson)
+  VALUES (${COLUMNS.map(() => "?").join(", ")}, ?)
+  ON CONFLICT (id) DO UPDATE SET ${ASSIGNMENTS.join(", ")}`;
+
+function parseRideRow({ labelsJson, ...columns }) {
+  return Object.assign(columns, JSON.parse(labelsJson));
+}
+
+export function saveRide({ database }, ride) {
+  const { lineNumber, operatorName, fromStopName, toStopName } = ride;
+  const labelsJson = JSON.stringify({ lineNumber, operatorName, fromStopName, toStopName });
+  database.run(SAVE_RIDE_SQL, ...COLUMNS.map((column) => ride[column]), labelsJson);
+}
+
+export function findRide({ database }, rideId) {
+  const row = database.get("SELECT * FROM rides WHERE id = ?", rideId);
+  return row ? parseRideRow(row) : null;
+}
+
+/** Returns the rides of `userId` that started in [`fromTime`, `untilTime`), in time order. */
+export function listRides({ database }, userId, fromTime, untilTime = Number.MAX_SAFE_INTEGER) {
+  return database
+    .all(
+      `SELECT * FROM rides WHERE userId = ? AND startedAt >= ? AND startedAt < ?
+       ORDER BY startedAt, id`,
+      userId,
+      fromTime,
+      untilTime
+    )
+    .map(parseRideRow);
+}
+
+export function listPeriodRides(context, period) {
+  const { utcOffsets } = context.getPricing();
+  const opensAt = getPeriodOpenTimestamp(period, utcOffsets);
+  return listRides(context, period.userId, opensAt, getPeriodCloseTimestamp(period, utcOffsets));
+}
+
+/** Returns { state, startedAt, durationSeconds } of the latest ride of `userId`, or undefined. */
+export function findLatestRideTiming({ database }, userId) {
+  return database.get(
+    `SELECT state, startedAt, durationSeconds FROM rides WHERE userId = ?
+     ORDER BY startedAt DESC LIMIT 1`,
+    userId
+  );
+}
+
+/** Returns the rides of `userId` from `fromTime` on, and the last one before, which may overlap them. */
+export function listRidesAffectedFrom({ database }, userId, fromTime) {
+  return database
+    .all(
+      `SELECT * FROM rides WHERE userId = :userId AND startedAt >= :fromTime
+       UNION ALL
+       SELECT * FROM (
+         SELECT * FROM rides WHERE userId = :userId AND startedAt < :fromTime
+         ORDER BY startedAt DESC LIMIT 1
+       )`,
+      { userId, fromTime }
+    )
+    .map(parseRideRow);
+}
