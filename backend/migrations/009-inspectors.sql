@@ -1,0 +1,7 @@
+CREATE TABLE inspectors (
+  id INTEGER PRIMARY KEY,
+  label TEXT NOT NULL,
+  keyHash TEXT NOT NULL UNIQUE,
+  createdAt INTEGER NOT NULL,
+  revokedAt INTEGER
+) STRICT;
