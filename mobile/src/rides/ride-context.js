@@ -1,0 +1,4 @@
+import { createContext } from "react";
+
+/** Holds { engine, catalogue }. */
+export const RideContext = createContext(null);
