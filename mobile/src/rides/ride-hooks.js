@@ -25,7 +25,7 @@ export const usePendingEventCount = () =>
  * Returns `selectValue(state, now)`. It is evaluated again when the engine's state changes, after
  * `getDelayMs(state, now)`, and on foreground, since timers stop while the phone is locked.
  */
-function useTimedValue(selectValue, getDelayMs) {
+export function useTimedValue(selectValue, getDelayMs) {
   const { store, clock } = useRideEngine();
   const subscribe = useCallback(
     (notify) => {
