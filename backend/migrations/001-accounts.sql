@@ -3,7 +3,7 @@
 -- A deleted account keeps its row, with personal columns set to NULL, because money rows refer to it.
 CREATE TABLE users (
   id TEXT PRIMARY KEY,
-  phone TEXT UNIQUE,
+  phone TEXT,
   firstName TEXT,
   lastName TEXT,
   nationalId TEXT,
@@ -15,18 +15,43 @@ CREATE TABLE users (
   -- Identifies one version of the details that await approval. A change of details replaces it.
   profileRequestId TEXT,
   profileRequestedAt INTEGER,
-  profileReason TEXT,
   language TEXT NOT NULL,
   -- The notification settings that the rider has set. A missing one is on.
   notificationsJson TEXT NOT NULL DEFAULT '{}',
   createdAt INTEGER NOT NULL,
-  deletedAt INTEGER
+  deletedAt INTEGER,
+  -- SQLite moves rows that outgrow their page, and secure_delete can miss the copies left behind.
+  -- Padding gives every row the same size, four to a page, so that no row ever moves.
+  padding BLOB GENERATED ALWAYS AS (zeroblob(820 - octet_length(concat(
+    id, phone, firstName, lastName, nationalId, email, profile, profileStatus, profileRequestId,
+    notificationsJson
+  )))) STORED
 ) STRICT;
 CREATE UNIQUE INDEX users_by_profile_request ON users (profileRequestId)
   WHERE profileRequestId IS NOT NULL;
 CREATE INDEX pending_users_by_request_time ON users (profileRequestedAt)
   WHERE profileStatus = 'pending';
-CREATE INDEX approved_users_by_national_id ON users (nationalId) WHERE profileStatus = 'approved';
+
+-- Index keys always move, so these hold only a number's last digits. A trigger keeps phones unique.
+CREATE INDEX users_by_phone_suffix ON users (substr(phone, -4));
+CREATE INDEX approved_users_by_id_suffix ON users (substr(nationalId, -4))
+  WHERE profileStatus = 'approved';
+CREATE TRIGGER unique_user_phone BEFORE INSERT ON users BEGIN
+  SELECT RAISE(ABORT, 'users.phone must be unique') FROM users
+  WHERE substr(phone, -4) = substr(NEW.phone, -4) AND phone = NEW.phone;
+END;
+
+-- The operator's reason, while profileStatus is 'rejected'.
+CREATE TABLE profile_rejections (
+  userId TEXT PRIMARY KEY REFERENCES users (id),
+  reason TEXT NOT NULL
+) STRICT;
+
+-- Deleted accounts whose old pages may still be in the write-ahead log.
+CREATE TABLE pending_erasures (
+  userId TEXT PRIMARY KEY REFERENCES users (id),
+  dueAt INTEGER NOT NULL
+) STRICT, WITHOUT ROWID;
 
 -- The intervals during which a discount profile was approved. A NULL validUntil is still open.
 CREATE TABLE discount_grants (

@@ -13,25 +13,19 @@ function getDeliveredText({ text, coding, charset }) {
 
 /**
  * Starts a fake of Kannel's sendsms interface. `messages` collects { to, text }, oldest first.
- * After `setFailureStatus(status)` every request gets that HTTP status, until it is set to null.
+ * Set `faults.status` to fail every request with that HTTP status.
  */
 export async function startFakeSms({ username, password }) {
   const messages = [];
-  let failureStatus = null;
+  const faults = { status: null };
 
   const app = express().get("/cgi-bin/sendsms", ({ query }, response) => {
-    if (failureStatus) return response.sendStatus(failureStatus);
+    if (faults.status) return response.sendStatus(faults.status);
     if (query.username !== username || query.password !== password) return response.sendStatus(403);
     if (!/^\+\d+$/.test(query.to) || !query.from || !query.text) return response.sendStatus(400);
     messages.push({ to: query.to, text: getDeliveredText(query) });
     response.status(202).send("0: Accepted for delivery");
   });
 
-  return {
-    ...(await startHttpServer(app)),
-    messages,
-    setFailureStatus(status) {
-      failureStatus = status;
-    }
-  };
+  return { ...(await startHttpServer(app)), messages, faults };
 }

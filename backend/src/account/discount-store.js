@@ -19,6 +19,14 @@ export function eraseUserDiscountGrants({ database }, userId) {
   database.run("DELETE FROM discount_grants WHERE userId = ?", userId);
 }
 
+export function insertProfileRejection({ database }, userId, reason) {
+  database.run("INSERT INTO profile_rejections (userId, reason) VALUES (?, ?)", userId, reason);
+}
+
+export function deleteProfileRejection({ database }, userId) {
+  database.run("DELETE FROM profile_rejections WHERE userId = ?", userId);
+}
+
 export function findUserByProfileRequest({ database }, requestId) {
   return database.get("SELECT * FROM users WHERE profileRequestId = ?", requestId);
 }
@@ -31,7 +39,8 @@ export function listPendingUsers({ database }, limit) {
   return database.all(
     `SELECT users.*, (
        SELECT count(*) FROM users AS others
-       WHERE others.nationalId = users.nationalId AND others.profileStatus = 'approved'
+       WHERE substr(others.nationalId, -4) = substr(users.nationalId, -4)
+         AND others.nationalId = users.nationalId AND others.profileStatus = 'approved'
      ) AS approvedAccountCount
      FROM users WHERE profileStatus = 'pending' ORDER BY profileRequestedAt LIMIT ?`,
     limit

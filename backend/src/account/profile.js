@@ -2,7 +2,7 @@ import { randomBytes } from "node:crypto";
 
 import { endsApprovedDiscount } from "@kavli/rules/profile";
 
-import { closeDiscountGrant } from "./discount-store.js";
+import { closeDiscountGrant, deleteProfileRejection } from "./discount-store.js";
 import { findUser, updateUserProfile } from "./user-store.js";
 
 /** The fields that an operator checks before approving a discount. */
@@ -11,8 +11,7 @@ const REVIEWED_FIELDS = ["firstName", "lastName", "nationalId", "profile"];
 const NO_VERIFICATION = {
   profileStatus: "none",
   profileRequestId: null,
-  profileRequestedAt: null,
-  profileReason: null
+  profileRequestedAt: null
 };
 
 /** Returns the verification columns that change when `user` saves `details` at `now`. */
@@ -25,8 +24,7 @@ function getVerificationChanges(user, details, now) {
     profileStatus: "pending",
     profileRequestId: randomBytes(6).toString("hex"),
     // A corrected request keeps its position in the queue.
-    profileRequestedAt: user.profileRequestedAt ?? now,
-    profileReason: null
+    profileRequestedAt: user.profileRequestedAt ?? now
   };
 }
 
@@ -35,6 +33,7 @@ export function saveProfile(context, userId, details) {
   context.database.transaction(() => {
     const user = findUser(context, userId);
     if (endsApprovedDiscount(user, details)) closeDiscountGrant(context, userId);
+    deleteProfileRejection(context, userId);
     const verificationChanges = getVerificationChanges(user, details, context.clock.now());
     updateUserProfile(context, { ...user, ...details, ...verificationChanges });
   });

@@ -3,6 +3,8 @@ import { randomUUID } from "node:crypto";
 import { NOTIFICATION_SETTINGS } from "@kavli/rules/profile";
 import { formatIsoTimestamp } from "@kavli/rules/time";
 
+const SELECT_USER_SQL = `SELECT users.*, reason AS profileReason
+  FROM users LEFT JOIN profile_rejections ON profile_rejections.userId = users.id`;
 const DEFAULT_NOTIFICATIONS = Object.fromEntries(NOTIFICATION_SETTINGS.map((name) => [name, true]));
 
 /** Returns the API form of a row of `users`. */
@@ -16,7 +18,7 @@ export function serializeUser(user) {
     email: user.email,
     profile: user.profile,
     profileStatus: user.profileStatus,
-    profileReason: user.profileReason,
+    profileReason: user.profileReason ?? null,
     language: user.language,
     notifications: { ...DEFAULT_NOTIFICATIONS, ...JSON.parse(user.notificationsJson) },
     createdAt: formatIsoTimestamp(user.createdAt)
@@ -24,12 +26,15 @@ export function serializeUser(user) {
 }
 
 export function findUser({ database }, userId) {
-  return database.get("SELECT * FROM users WHERE id = ?", userId);
+  return database.get(`${SELECT_USER_SQL} WHERE id = ?`, userId);
 }
 
-/** `phone` is in E.164 form. */
+/** `phone` is in E.164 form. Only its last four digits are indexed. */
 export function findUserByPhone({ database }, phone) {
-  return database.get("SELECT * FROM users WHERE phone = ?", phone);
+  return database.get(
+    `${SELECT_USER_SQL} WHERE substr(phone, -4) = substr(@phone, -4) AND phone = @phone`,
+    { phone }
+  );
 }
 
 export function insertUser({ database, clock }, { phone, language }) {
@@ -47,8 +52,7 @@ export function updateUserProfile({ database }, user) {
   database.run(
     `UPDATE users SET firstName = @firstName, lastName = @lastName, nationalId = @nationalId,
        email = @email, profile = @profile, profileStatus = @profileStatus,
-       profileRequestId = @profileRequestId, profileRequestedAt = @profileRequestedAt,
-       profileReason = @profileReason
+       profileRequestId = @profileRequestId, profileRequestedAt = @profileRequestedAt
      WHERE id = @id`,
     user
   );
@@ -71,8 +75,7 @@ export function anonymizeUser({ database, clock }, userId) {
   database.run(
     `UPDATE users SET phone = NULL, firstName = NULL, lastName = NULL, nationalId = NULL,
        email = NULL, profile = 'regular', profileStatus = 'none', profileRequestId = NULL,
-       profileRequestedAt = NULL, profileReason = NULL, language = 'en', notificationsJson = '{}',
-       deletedAt = ?
+       profileRequestedAt = NULL, language = 'en', notificationsJson = '{}', deletedAt = ?
      WHERE id = ?`,
     clock.now(),
     userId

@@ -1,5 +1,6 @@
 import { DAY_MS } from "@kavli/rules/time";
 
+import { ERASURE_JOB } from "../account/erasure-job.js";
 import { deleteExpiredSignInCodes, getEarliestCodeExpiry } from "./code-store.js";
 
 // As long as the longest send limit, whose code requests are deleted with the code.
@@ -7,6 +8,7 @@ const RETENTION_MS = DAY_MS;
 const BATCH_SIZE = 500;
 
 export const AUTH_JOBS = [
+  ERASURE_JOB,
   {
     name: "purge-sign-in-codes",
     getNextDueAt(context) {

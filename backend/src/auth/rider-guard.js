@@ -1,6 +1,7 @@
 import { DAY_MS } from "@kavli/rules/time";
 
 import { ApiError } from "../core/errors.js";
+import { getBearerToken } from "../core/request.js";
 import { findDeviceByToken, markDeviceUsed } from "./device-store.js";
 import { UNAUTHORIZED } from "./errors.js";
 import { createRiderRequestCounter } from "./rate-limits.js";
@@ -8,11 +9,6 @@ import { createRiderRequestCounter } from "./rate-limits.js";
 const TOKEN_IDLE_TIMEOUT_MS = 180 * DAY_MS;
 // lastUsedAt is written at most this often, so that a typical request costs one read.
 const LAST_USE_RESOLUTION_MS = DAY_MS;
-
-/** Returns the token in the Authorization header of `request`, or undefined. */
-export function getBearerToken(request) {
-  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
-}
 
 /** Returns middleware that sets `request.rider` to { userId, deviceId }, or responds 401 or 429. */
 export function createRiderGuard(context) {
