@@ -18,6 +18,7 @@ function RadioRow({ option, isSelected, ...radioProps }) {
     <ListRow
       title={option.label}
       subtitle={option.description}
+      value={option.detail}
       trailing={indicator}
       hasChevron={false}
       style={isSelected && styles.selectedRow}
@@ -37,7 +38,8 @@ function Segment({ option, isSelected, ...radioProps }) {
 }
 
 /**
- * A single choice among `options`, an array of { value, label, description?, accessibilityLabel? }.
+ * A single choice among `options`, an array of { value, label, description?, detail?,
+ * accessibilityLabel? }.
  * `layout` is "list" or "segmented".
  */
 export function ChoiceGroup({ label, value, onChange, options, layout = "list", ...fieldProps }) {

@@ -34,9 +34,11 @@ export function Field({ label, isLabelHidden = false, error, hint, children }) {
 }
 
 /** The outlined box around a text input or picker. */
-export function FieldBox({ icon: Icon, isFocused = false, hasError = false, children }) {
+export function FieldBox({ icon: Icon, isFocused = false, hasError = false, style, children }) {
   return (
-    <View style={[styles.box, isFocused && styles.focusedBox, hasError && styles.invalidBox]}>
+    <View
+      style={[styles.box, style, isFocused && styles.focusedBox, hasError && styles.invalidBox]}
+    >
       {Icon && <Icon size={sizes.icon} color={isFocused ? colors.accent : colors.textMuted} />}
       {children}
     </View>

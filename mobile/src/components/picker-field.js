@@ -9,7 +9,7 @@ import { Button } from "@/components/button";
 import { Field, FieldBox } from "@/components/field";
 import { Sheet } from "@/components/sheet";
 import { Touchable } from "@/components/touchable";
-import { colors, fonts, sizes, spacing } from "@/design/tokens";
+import { colors, fonts, radii, sizes, spacing } from "@/design/tokens";
 
 function renderItems(options) {
   return options.map(({ value, label }) => <Picker.Item key={value} value={value} label={label} />);
@@ -70,11 +70,11 @@ function DialogPicker({ label, value, onChange, options, children }) {
 
 const SystemPicker = Platform.OS === "ios" ? WheelPicker : DialogPicker;
 
-/** `options` is an array of { value, label }. */
-export function PickerField({ label, isLabelHidden, value, onChange, options, icon, error, hint }) {
+/** `options` is an array of { value, label }. `isCompact` draws a pill without its label. */
+export function PickerField({ label, isCompact, value, onChange, options, icon, error, hint }) {
   const selectedLabel = options.find((option) => option.value === value)?.label;
   return (
-    <Field label={label} isLabelHidden={isLabelHidden} error={error} hint={hint}>
+    <Field label={label} isLabelHidden={isCompact} error={error} hint={hint}>
       <SystemPicker
         label={label}
         value={value}
@@ -82,8 +82,10 @@ export function PickerField({ label, isLabelHidden, value, onChange, options, ic
         onChange={onChange}
         options={options}
       >
-        <FieldBox icon={icon} hasError={Boolean(error)}>
-          <AppText style={styles.value}>{selectedLabel}</AppText>
+        <FieldBox icon={icon} hasError={Boolean(error)} style={isCompact && styles.compactBox}>
+          <AppText variant={isCompact ? "label" : "body"} style={styles.value}>
+            {selectedLabel}
+          </AppText>
           <ChevronDown size={sizes.icon} color={colors.textMuted} />
         </FieldBox>
       </SystemPicker>
@@ -92,6 +94,14 @@ export function PickerField({ label, isLabelHidden, value, onChange, options, ic
 }
 
 const styles = StyleSheet.create({
+  compactBox: {
+    minHeight: sizes.touchTarget,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    borderColor: colors.border,
+    backgroundColor: colors.surface
+  },
   value: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   // TalkBack skips a view whose opacity is exactly 0.
   overlay: { width: "100%", height: "100%", opacity: 0.002 },

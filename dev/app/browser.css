@@ -1,0 +1,16 @@
+/* Removes the browser defaults that a phone does not have. */
+
+html {
+  color-scheme: dark;
+  background: #060a18;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+/* A text field shows its focus with its own border. */
+input:not([type="checkbox"]):focus,
+textarea:focus {
+  outline: none;
+}

@@ -1,0 +1,43 @@
+import { View } from "react-native";
+
+function FakeMapView(props) {
+  return <View testID="map-view" {...props} />;
+}
+
+function FakeDateTimePicker(props) {
+  return <View testID="date-time-picker" {...props} />;
+}
+
+/** Returns device services with in-memory storage and Jest mock functions. */
+export function createFakeDevice(overrides) {
+  const secrets = new Map();
+  const fileTexts = new Map();
+  return {
+    settings: { apiUrl: "https://api.kavli.example", supportEmail: "support@kavli.example" },
+    secureStore: {
+      getItem: async (key) => secrets.get(key) ?? null,
+      setItem: async (key, value) => secrets.set(key, value),
+      deleteItem: async (key) => secrets.delete(key)
+    },
+    files: {
+      readText: async (name) => fileTexts.get(name) ?? null,
+      writeText: async (name, text) => fileTexts.set(name, text),
+      deleteFile: async (name) => fileTexts.delete(name),
+      listFiles: async () => [...fileTexts.keys()]
+    },
+    push: {
+      getPermission: jest.fn(async () => "unavailable"),
+      getToken: jest.fn(async () => null),
+      subscribe: jest.fn(() => () => {})
+    },
+    screen: {
+      enableTicketMode: jest.fn(async () => {}),
+      disableTicketMode: jest.fn(async () => {})
+    },
+    layoutDirection: { apply: jest.fn(async () => {}) },
+    openSystemSettings: jest.fn(async () => {}),
+    MapView: FakeMapView,
+    DateTimePicker: FakeDateTimePicker,
+    ...overrides
+  };
+}
