@@ -1,0 +1,37 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { Banner } from "@/components/banner";
+import { useFormat } from "@/hooks/use-format";
+import { useDismissNotice, useNotices } from "@/hooks/use-notices";
+import { NOTICE_ICONS } from "@/screens/notices/notice-icons";
+
+const MAX_VISIBLE_NOTICES = 3;
+
+/** Card notices come first, because they can block riding. Surveys have a banner of their own. */
+function selectVisibleNotices(notices) {
+  const cardNotices = notices.filter(({ kind }) => kind === "card");
+  const otherNotices = notices.filter(({ kind }) => kind !== "card" && kind !== "survey");
+  return [...cardNotices, ...otherNotices].slice(0, MAX_VISIBLE_NOTICES);
+}
+
+/** The rider's notices, for Home. Renders nothing while there are none. */
+export function NoticeList() {
+  const { t } = useTranslation("account");
+  const { getName } = useFormat();
+  const { data: notices = [] } = useNotices();
+  const { mutate: dismissNotice } = useDismissNotice();
+
+  return selectVisibleNotices(notices).map(({ id, kind, title, body, link }) => (
+    <Banner
+      key={id}
+      tone={kind === "card" ? "warning" : "info"}
+      icon={NOTICE_ICONS[kind]}
+      title={getName(title)}
+      message={getName(body)}
+      actionLabel={link && (kind === "card" ? t("notices.updateCard") : t("notices.open"))}
+      onAction={() => router.navigate(link)}
+      onDismiss={() => dismissNotice(id)}
+    />
+  ));
+}
