@@ -17,7 +17,7 @@ const TITLE_BY_DECISION = {
   },
   cancelled: {
     en: "We took the ride off your bill",
-    he: "הסרנו את הנסיעה מהחשבון שלך",
+    he: "הסרנו את הנסיעה מהחיוב שלך",
     ar: "حذفنا الرحلة من فاتورتك",
     ru: "Мы исключили поездку из вашего счёта"
   },
