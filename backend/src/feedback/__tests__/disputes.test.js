@@ -108,8 +108,9 @@ describe("disputes", () => {
   });
 
   test("cancelling a ride of a settled period refunds it", async () => {
+    const dispute = await disputeRide(rider, ride);
     await advanceToNextPeriod();
-    await decideDispute("cancel", await disputeRide(rider, ride));
+    await decideDispute("cancel", dispute);
     await backend.advanceClockBy(MINUTE_MS);
     const { kind, amountAgorot, state } = (await getPeriodDetail()).charges.at(-1);
     assert.deepEqual([kind, amountAgorot, state], ["refund", 1450, "succeeded"]);

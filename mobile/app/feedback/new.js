@@ -1,0 +1,1 @@
+export { NewFeedbackScreen as default } from "@/screens/feedback/new-feedback-screen";

@@ -1,0 +1,1 @@
+export { SurveyListScreen as default } from "@/screens/surveys/survey-list-screen";
