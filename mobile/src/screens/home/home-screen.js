@@ -1,0 +1,40 @@
+import { isRideBillable } from "@kavli/rules/ride-history";
+import { StyleSheet, View } from "react-native";
+
+import { Screen } from "@/components/screen";
+import { spacing } from "@/design/tokens";
+import { useActiveRide, useRideEngine } from "@/rides/ride-hooks";
+import { ActiveRideCard } from "@/screens/home/active-ride-card";
+import { FirstRideGuide } from "@/screens/home/first-ride-guide";
+import { Greeting } from "@/screens/home/greeting";
+import { OfflineStatus } from "@/screens/home/offline-status";
+import { RecentRides } from "@/screens/home/recent-rides";
+import { RideNotices } from "@/screens/home/ride-notices";
+import { ScanButton } from "@/screens/home/scan-button";
+import { SpendingCard } from "@/screens/home/spending-card";
+import { SurveyBanner } from "@/screens/surveys/survey-banner";
+import { useRecordedRides } from "@/screens/ticket/use-recorded-rides";
+
+export function HomeScreen() {
+  const engine = useRideEngine();
+  const activeRide = useActiveRide();
+  const rides = useRecordedRides();
+  const billableRides = rides.filter(isRideBillable);
+  return (
+    <Screen isTab onRefresh={engine.synchronize} footer={<ScanButton />}>
+      <View style={styles.header}>
+        <Greeting />
+        <OfflineStatus />
+      </View>
+      {activeRide && <ActiveRideCard ride={activeRide} />}
+      <RideNotices />
+      <SpendingCard rides={rides} />
+      <SurveyBanner />
+      {billableRides.length > 0 ? <RecentRides rides={billableRides} /> : <FirstRideGuide />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xs, paddingTop: spacing.sm }
+});
