@@ -6,12 +6,26 @@ import { OfficeError } from "../core/errors.js";
 
 const MAX_FILE_BYTES = 1024 * 1024;
 
-function parseFile(filePath) {
+function readText(filePath) {
   const stats = fs.statSync(filePath, { throwIfNoEntry: false });
-  if (!stats) throw new Error("no such file");
-  if (stats.size > MAX_FILE_BYTES) throw new Error("the file is larger than 1 MB");
-  // TextDecoder drops a byte order mark, and `fatal` rejects any encoding other than UTF-8.
-  return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(fs.readFileSync(filePath)));
+  if (!stats?.isFile()) throw new OfficeError(`${filePath}: no such file`);
+  if (stats.size > MAX_FILE_BYTES) throw new OfficeError(`${filePath}: larger than 1 MB`);
+  const bytes = fs.readFileSync(filePath);
+  try {
+    // TextDecoder drops a byte order mark.
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+  } catch {
+    throw new OfficeError(`${filePath}: not UTF-8 text. Save it with the UTF-8 encoding.`);
+  }
+}
+
+function parseJson(filePath, text) {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    const formatLine = (_match, index) => `line ${text.slice(0, Number(index)).split("\n").length}`;
+    throw new OfficeError(`${filePath}: ${error.message.replace(/position (\d+).*/, formatLine)}`);
+  }
 }
 
 /**
@@ -19,13 +33,7 @@ function parseFile(filePath) {
  * the file and each invalid field.
  */
 export function readJsonFile(filePath, schema) {
-  let json;
-  try {
-    json = parseFile(filePath);
-  } catch (error) {
-    throw new OfficeError(`${filePath}: cannot read it as UTF-8 JSON: ${error.message}`);
-  }
-  const result = schema.safeParse(json);
+  const result = schema.safeParse(parseJson(filePath, readText(filePath)));
   if (result.success) return result.data;
   const problems = result.error.issues.map(
     ({ path, message }) => `${filePath}: ${z.core.toDotPath(path) || "top level"}: ${message}`
