@@ -12,6 +12,7 @@ import { RecentRides } from "@/screens/home/recent-rides";
 import { RideNotices } from "@/screens/home/ride-notices";
 import { ScanButton } from "@/screens/home/scan-button";
 import { SpendingCard } from "@/screens/home/spending-card";
+import { NoticeList } from "@/screens/notices/notice-list";
 import { SurveyBanner } from "@/screens/surveys/survey-banner";
 import { useRecordedRides } from "@/screens/ticket/use-recorded-rides";
 
@@ -28,6 +29,7 @@ export function HomeScreen() {
       </View>
       {activeRide && <ActiveRideCard ride={activeRide} />}
       <RideNotices />
+      <NoticeList />
       <SpendingCard rides={rides} />
       <SurveyBanner />
       {billableRides.length > 0 ? <RecentRides rides={billableRides} /> : <FirstRideGuide />}

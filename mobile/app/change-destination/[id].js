@@ -1,0 +1,1 @@
+export { ChangeDestinationScreen as default } from "@/screens/destination/change-destination-screen";

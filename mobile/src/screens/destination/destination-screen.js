@@ -1,0 +1,92 @@
+import { parseValidatorCode } from "@kavli/rules/sticker";
+import { useLocalSearchParams } from "expo-router";
+import ArrowDownNarrowWide from "lucide-react-native/icons/arrow-down-narrow-wide";
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Banner } from "@/components/banner";
+import { IconButton } from "@/components/icon-button";
+import { Screen } from "@/components/screen";
+import { useFormat } from "@/hooks/use-format";
+import { useAreRidesLoaded } from "@/rides/ride-hooks";
+import { BoardingSheet } from "@/screens/destination/boarding-sheet";
+import { DestinationPicker } from "@/screens/destination/destination-picker";
+import { UnresolvedCode } from "@/screens/destination/unresolved-code";
+import { useBoardingChoice } from "@/screens/destination/use-boarding-choice";
+import { useBoardingLocation } from "@/screens/destination/use-boarding-location";
+import { useStartRide } from "@/screens/destination/use-start-ride";
+import { RefusalSheet } from "@/screens/scan/refusal-sheet";
+import { useStandingRefresh } from "@/screens/scan/use-standing-refresh";
+
+function Destination({ code }) {
+  const { t } = useTranslation("ride");
+  const { formatName } = useFormat();
+  const areRidesLoaded = useAreRidesLoaded();
+  const choice = useBoardingChoice(code);
+  const { nearbyStop, canSort, isNearestFirst, toggleOrder } = useBoardingLocation(choice.boarding);
+  const { startRide, refusalCode } = useStartRide(choice.validator);
+  const [isOfferDismissed, setIsOfferDismissed] = useState(false);
+  // "unmounted", "open" or "closing". iOS shows one modal at a time, so a refusal waits for this one.
+  const [sheetState, setSheetState] = useState("unmounted");
+  const openSheet = useCallback(() => setSheetState("open"), []);
+  useStandingRefresh();
+
+  const sortButton = canSort && (
+    <IconButton
+      icon={ArrowDownNarrowWide}
+      label={isNearestFirst ? t("destination.sortLine") : t("destination.sortNearest")}
+      isActive={isNearestFirst}
+      onPress={toggleOrder}
+    />
+  );
+  const nearbyStopOffer = nearbyStop && !isOfferDismissed && !choice.hasSelectedStop && (
+    <Banner
+      icon={LocateFixed}
+      title={t("destination.nearbyStop", { stop: formatName(nearbyStop.name) })}
+      actionLabel={t("destination.boardHere")}
+      onAction={() => choice.selectStop(nearbyStop.code)}
+      onDismiss={() => setIsOfferDismissed(true)}
+    />
+  );
+
+  const status = areRidesLoaded ? choice.status : "loading";
+  return (
+    <>
+      <Screen
+        title={t("destination.title")}
+        headerAction={sortButton}
+        isScrollable={status !== "ready"}
+      >
+        {status === "ready" ? (
+          <DestinationPicker
+            boarding={choice.boarding}
+            isNearestFirst={isNearestFirst}
+            notice={nearbyStopOffer}
+            // A station's validator is fixed to that station, so it needs no correction.
+            onChangeBoarding={choice.boarding.line.id === null ? undefined : openSheet}
+            onConfirm={startRide}
+          />
+        ) : (
+          <UnresolvedCode status={status} onRetry={choice.retry} />
+        )}
+      </Screen>
+      {sheetState !== "unmounted" && (
+        <BoardingSheet
+          choice={choice}
+          isVisible={sheetState === "open"}
+          onClose={() => setSheetState("closing")}
+          onHidden={() => setSheetState("unmounted")}
+        />
+      )}
+      <RefusalSheet refusalCode={sheetState === "unmounted" ? refusalCode : null} />
+    </>
+  );
+}
+
+/** The target of the camera, of a typed code and of the link in a sticker. */
+export function DestinationScreen() {
+  const code = parseValidatorCode(useLocalSearchParams().code);
+  // A link opened over this screen changes only its parameter, so the key resets the rider's choices.
+  return <Destination key={code} code={code} />;
+}

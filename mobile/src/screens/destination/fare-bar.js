@@ -1,0 +1,84 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Animated, Easing, ScrollView, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/app-text";
+import { Button } from "@/components/button";
+import { ErrorBanner } from "@/components/error-banner";
+import { colors, durations, radii, shadows, spacing } from "@/design/tokens";
+import { useBottomClearance } from "@/hooks/use-bottom-clearance";
+import { useFormat } from "@/hooks/use-format";
+import { useReducedMotion } from "@/hooks/use-reduced-motion";
+import { FareDetails } from "@/screens/ticket/fare-details";
+
+const MIN_NAME_WIDTH = 150;
+const ENTRANCE_OFFSET = 120;
+
+function useEntranceOffset() {
+  const isMotionReduced = useReducedMotion();
+  const [offset] = useState(() => new Animated.Value(ENTRANCE_OFFSET));
+  useEffect(() => {
+    const animation = Animated.timing(offset, {
+      toValue: 0,
+      duration: isMotionReduced ? 0 : durations.short,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true
+    });
+    animation.start();
+    return () => animation.stop();
+  }, [isMotionReduced, offset]);
+  return offset;
+}
+
+function getFareLabel({ quote, currentFareAgorot }, t, { formatPrice }) {
+  if (currentFareAgorot === undefined) return t("ride:fare.label");
+  if (currentFareAgorot === quote.fareAgorot) return t("ride:fare.sameLabel");
+  return t("ride:fare.newLabel", { price: formatPrice(currentFareAgorot) });
+}
+
+/** The fare of `quote` with its reason, above Confirm. `currentFareAgorot` is the fare it replaces. */
+export function FareBar({ quote, rides, currentFareAgorot, errorMessage, onConfirm }) {
+  const { t } = useTranslation("ride");
+  const format = useFormat();
+  const paddingBottom = useBottomClearance();
+  const translateY = useEntranceOffset();
+  return (
+    <Animated.View style={[styles.bar, { paddingBottom, transform: [{ translateY }] }]}>
+      <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.details}>
+        <View style={styles.summary}>
+          <View accessible style={styles.destination}>
+            <AppText variant="caption" color="textMuted">
+              {t("destination.to")}
+            </AppText>
+            <AppText variant="heading">{format.formatName(quote.toStopName)}</AppText>
+          </View>
+          <View accessible style={styles.fare}>
+            <AppText variant="caption" color="textMuted">
+              {getFareLabel({ quote, currentFareAgorot }, t, format)}
+            </AppText>
+            <AppText variant="title">{format.formatPrice(quote.fareAgorot)}</AppText>
+          </View>
+        </View>
+        <FareDetails ride={quote} rides={rides} />
+      </ScrollView>
+      <ErrorBanner error={errorMessage} />
+      <Button label={t("destination.confirm")} onPress={onConfirm} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    maxHeight: "72%",
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderTopStartRadius: radii.xl,
+    borderTopEndRadius: radii.xl,
+    backgroundColor: colors.surfaceSolid,
+    boxShadow: shadows.floating
+  },
+  details: { gap: spacing.xs, paddingHorizontal: spacing.xs },
+  summary: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md },
+  destination: { flexGrow: 1, flexBasis: MIN_NAME_WIDTH },
+  fare: { flexShrink: 1, alignItems: "flex-end" }
+});

@@ -1,0 +1,31 @@
+import { locateBoardingIndex } from "@kavli/rules/boarding-stops";
+import { useMemo, useState } from "react";
+
+import { useCurrentPosition } from "@/hooks/use-current-position";
+import { getScanPosition } from "@/screens/scan/scan-position-store";
+
+/**
+ * Relates the rider's position to `boarding`, which may be null. `nearbyStop` is set if the rider
+ * seems to be at another stop of the line. Only a position known before the screen opened sorts the
+ * list by itself, so that rows never move under a finger.
+ */
+export function useBoardingLocation(boarding) {
+  const [scanPosition] = useState(getScanPosition);
+  const { position: laterPosition } = useCurrentPosition({ isEnabled: scanPosition === null });
+  const [prefersNearestFirst, setPrefersNearestFirst] = useState(scanPosition !== null);
+  const position = scanPosition ?? laterPosition;
+
+  const locatedIndex = useMemo(() => {
+    const isOnLine = Boolean(boarding) && boarding.line.id !== null;
+    return position && isOnLine ? locateBoardingIndex(boarding, position) : null;
+  }, [boarding, position]);
+
+  const isAtBoardingStop = locatedIndex !== null && locatedIndex === boarding.stopIndex;
+  const isAtOtherStop = locatedIndex !== null && !isAtBoardingStop;
+  return {
+    nearbyStop: isAtOtherStop ? boarding.line.stops[locatedIndex] : null,
+    canSort: isAtBoardingStop,
+    isNearestFirst: isAtBoardingStop && prefersNearestFirst,
+    toggleOrder: () => setPrefersNearestFirst(!prefersNearestFirst)
+  };
+}

@@ -1,0 +1,24 @@
+import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+import { router, useFocusEffect } from "expo-router";
+import { useCallback, useRef } from "react";
+import { Keyboard } from "react-native";
+
+/** Returns a function that opens Destination for a code, once each time this screen has focus. */
+export function useOpenDestination() {
+  // A ref, because the camera reports the same sticker again before React can render.
+  const hasOpened = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      hasOpened.current = false;
+    }, [])
+  );
+
+  return function openDestination(code) {
+    if (hasOpened.current) return;
+    hasOpened.current = true;
+    Keyboard.dismiss();
+    router.push(`/v/${code}`);
+    // A phone without a vibration motor rejects, which needs no handling.
+    impactAsync(ImpactFeedbackStyle.Medium).catch(() => {});
+  };
+}
