@@ -13,6 +13,7 @@ import { countAttempts, insertAttempt, listRecordedTransactionIds } from "./atte
 import { recordMissingCard, recordTransactions } from "./charge-outcomes.js";
 import { findCharge, findSentRefund, postponeCharge, saveCharge } from "./charge-store.js";
 import { voidChargesNoLongerOwed } from "./charge-voiding.js";
+import { refreshPeriodState } from "./settlement.js";
 
 /** Twice the gateway's processing timeout: a request with no transaction by then never gets one. */
 export const MIN_LOOKUP_DELAY_MS = 2 * MINUTE_MS;
@@ -77,8 +78,10 @@ function prepareLookup(context, charge) {
 /** Returns `callGateway(gateway)`, which resolves to transactions, or null if nothing is to send. */
 function prepareGatewayCall(context, chargeId) {
   let charge = findCharge(context, chargeId);
-  if (charge.status === "failed") {
+  const wasUnprocessed = charge.status === "queued" && charge.unconfirmedFrom !== null;
+  if (charge.status === "failed" || wasUnprocessed) {
     voidChargesNoLongerOwed(context, charge.periodId);
+    refreshPeriodState(context, charge.periodId);
     charge = findCharge(context, chargeId);
   }
   if (charge.dueAt === null || charge.dueAt > context.clock.now()) return null;

@@ -11,7 +11,7 @@ import {
 import { createRowJob } from "./row-job.js";
 import { settlePeriod } from "./settlement.js";
 
-export const MAX_CONCURRENT_GATEWAY_CALLS = 64;
+const MAX_CONCURRENT_GATEWAY_CALLS = 64;
 // Periods processed together share one commit, and block the event loop until it ends.
 const PERIODS_PER_COMMIT = 24;
 

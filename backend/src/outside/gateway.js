@@ -1,4 +1,5 @@
 import { SECOND_MS } from "@kavli/rules/time";
+import { Agent, request } from "undici";
 import * as z from "zod";
 
 const REQUEST_TIMEOUT_MS = 12 * SECOND_MS;
@@ -37,22 +38,25 @@ export class GatewayError extends Error {}
 
 /** Returns a client for the contract in docs/gateway.md. It never retries a request. */
 export function createGatewayAdapter({ url, apiKey }) {
+  const dispatcher = new Agent();
+  const headers = { Authorization: `Bearer ${apiKey}`, "Content-Type": "application/json" };
+
   async function sendRequest(method, path, responseSchema, body) {
+    const abortController = new AbortController();
+    const timer = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
     try {
-      const response = await fetch(url + path, {
-        method,
-        headers: { Authorization: `Bearer ${apiKey}`, "Content-Type": "application/json" },
-        body: JSON.stringify(body),
-        redirect: "error",
-        signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS)
-      });
-      const text = await response.text();
-      if (!response.ok) throw new Error(`HTTP status ${response.status}`);
+      const { signal } = abortController;
+      const options = { dispatcher, method, headers, signal, body: JSON.stringify(body) };
+      const response = await request(url + path, options);
+      const text = await response.body.text();
+      if (response.statusCode !== 200) throw new Error(`HTTP status ${response.statusCode}`);
       return responseSchema.parse(JSON.parse(text));
     } catch (error) {
       // The message of a SyntaxError quotes the response body, which may hold a card token.
       const cause = error instanceof SyntaxError ? "invalid JSON" : error.message;
-      throw new GatewayError(`Gateway request failed: ${error.cause?.code ?? cause}`);
+      throw new GatewayError(`Gateway request failed: ${cause}`);
+    } finally {
+      clearTimeout(timer);
     }
   }
 
