@@ -4,12 +4,7 @@
  */
 import { convertCodeToSerial } from "./catalogue-codes.js";
 import { decodeDeltas, encodeDeltas } from "./catalogue-deltas.js";
-import {
-  createBoarding,
-  decodeLineRecord,
-  listRecordSerials,
-  listRecordStopIndexes
-} from "./catalogue-lines.js";
+import { createBoarding, decodeLineRecord, listRecordStopIndexes } from "./catalogue-lines.js";
 
 const PART_SIZES = { codes: 32_768, lines: 96, stops: 512 };
 const MICRODEGREES_PER_DEGREE = 1e6;
@@ -66,12 +61,19 @@ function splitIntoParts(kind, items, encodePart) {
   return parts;
 }
 
-/** Returns the parts, as { name, text }, for arrays indexed by line index and by stop index. */
-export function encodeCatalogueParts({ lineRecords, stops }) {
+/**
+ * Returns the parts, as { name, text }. `stops` is indexed by stop index. Each of `lines` is
+ * { lineIndex, record, serials }, where `serials` are the validators that resolve to that record.
+ */
+export function encodeCatalogueParts({ lines, stops }) {
+  const lineRecords = [];
   const lineIndexesBySerial = [];
-  lineRecords.forEach((record, lineIndex) => {
-    for (const serial of listRecordSerials(record)) lineIndexesBySerial[serial] = lineIndex;
-  });
+  for (const { lineIndex, record, serials } of lines) {
+    lineRecords[lineIndex] = record;
+    for (const serial of serials) lineIndexesBySerial[serial] = lineIndex;
+  }
+  // Ends the last run, which would otherwise cover the unassigned serials after it.
+  lineIndexesBySerial.push(null);
   return [
     ...splitIntoParts("codes", lineIndexesBySerial, encodeCodesPart),
     ...splitIntoParts("lines", lineRecords, (records) => records),

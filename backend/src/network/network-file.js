@@ -41,7 +41,7 @@ export function openNetworkFile(dataDirectory) {
 
 /** Encodes an array of 32-bit integers as a BLOB. */
 export function packIntegers(integers) {
-  return Buffer.from(Int32Array.from(integers).buffer);
+  return Buffer.from(new Int32Array(integers).buffer);
 }
 
 /** Decodes a BLOB into an Int32Array. The bytes are copied, because `blob` may be unaligned. */

@@ -63,20 +63,27 @@ CREATE TABLE calendar_dates (
   isAdded INTEGER NOT NULL
 ) STRICT;
 
--- What a validator resolves to. A line has one live version, and retired versions for the
--- validators that it has lost. lineIndex is the same in every version and every import.
+-- What a validator resolves to. A line has one live version, a sticker version for each first stop
+-- that it has lost, and retired versions for other lost stops. A lineKey keeps its lineIndex.
 CREATE TABLE line_versions (
   id INTEGER PRIMARY KEY,
   lineIndex INTEGER NOT NULL,
   lineKey TEXT NOT NULL,
   mode TEXT NOT NULL,
-  isRetired INTEGER NOT NULL,
+  state TEXT NOT NULL CHECK (state IN ('live', 'sticker', 'retired')),
   recordJson TEXT NOT NULL
 ) STRICT;
 
 CREATE TABLE validators (
   serial INTEGER PRIMARY KEY,
   lineVersionId INTEGER NOT NULL
+) STRICT;
+
+-- Validators that are, or ever were, at the first stop of a route, and so may be printed.
+CREATE TABLE vehicle_stickers (
+  serial INTEGER PRIMARY KEY,
+  lineKey TEXT NOT NULL,
+  stopIndex INTEGER NOT NULL
 ) STRICT;
 
 -- Folded texts of live stops, busiest first. The first nameLength characters are the name.

@@ -30,7 +30,7 @@ export function readLineVersion(file, versionId) {
     lineKey: row.lineKey,
     line: decodeLineRecord(record, stops),
     operatorId: record.operatorId,
-    isRetired: row.isRetired === 1
+    isRetired: row.state === "retired"
   };
 }
 
@@ -41,7 +41,7 @@ export function readLineVersion(file, versionId) {
 export function* iterateLiveLines(file, { mode, lineId } = {}) {
   const rows = file.all(
     `SELECT id FROM line_versions
-     WHERE NOT isRetired AND (:mode IS NULL OR mode = :mode)
+     WHERE state = 'live' AND (:mode IS NULL OR mode = :mode)
        AND (:lineId IS NULL OR lineKey IN (:lineId, :routeKey))
      ORDER BY id`,
     { mode: mode ?? null, lineId: lineId ?? null, routeKey: formatRouteKey(lineId) }

@@ -1,6 +1,6 @@
 /** Streams the CSV files of a GTFS zip. */
 import { pipeline, Transform } from "node:stream";
-import { crc32 } from "node:zlib";
+import { crc32, createInflateRaw } from "node:zlib";
 
 import Papa from "papaparse";
 import yauzl from "yauzl";
@@ -8,6 +8,8 @@ import yauzl from "yauzl";
 import { OfficeError } from "../../core/errors.js";
 import { createFeedError, RowError } from "./feed-errors.js";
 
+// yauzl inflates 16 KB at a time, and then much of an import is spent waiting for the thread pool.
+const INFLATE_CHUNK_BYTES = 64 * 1024;
 const PROGRESS_ROW_INTERVAL = 500_000;
 // After an unclosed quote, the parser would buffer and rescan the rest of the file.
 const MAX_CHUNKS_PER_ROW = 16;
@@ -16,6 +18,9 @@ const isBlankRow = (fields) => fields[0].trim() === "" && fields.join("").trim()
 
 /** Returns the text stream of `entry`. It verifies the CRC-32, which yauzl does not. */
 async function openTextStream(zipFile, entry) {
+  if (!entry.canDecodeFileData()) {
+    throw new OfficeError(`${entry.fileName} is encrypted, or compressed other than by deflate`);
+  }
   let checksum = 0;
   const verifier = new Transform({
     encoding: "utf8",
@@ -25,8 +30,11 @@ async function openTextStream(zipFile, entry) {
     },
     flush: (callback) => callback(checksum === entry.crc32 ? null : new Error("CRC-32 mismatch"))
   });
+  const rawStream = await zipFile.openReadStreamPromise(entry, { decodeFileData: false });
+  const isStored = entry.compressionMethod === 0;
+  const inflaters = isStored ? [] : [createInflateRaw({ chunkSize: INFLATE_CHUNK_BYTES })];
   // pipeline destroys `verifier` with any error, so the reader of `verifier` receives it.
-  return pipeline(await zipFile.openReadStreamPromise(entry), verifier, () => {});
+  return pipeline(rawStream, ...inflaters, verifier, () => {});
 }
 
 /** Calls `onRow(fields, lineNumber)` for each row of `stream` that is not blank. */

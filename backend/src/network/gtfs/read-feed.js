@@ -1,5 +1,6 @@
 /** Reads and validates the Ministry of Transport's GTFS. */
 import { roundCoordinate } from "@kavli/rules/catalogue-parts";
+import { STATION_MODES } from "@kavli/rules/modes";
 
 import { OfficeError } from "../../core/errors.js";
 import { openArchive } from "./archive.js";
@@ -69,6 +70,14 @@ async function readRoutes(archive, operatorNamesById) {
   return routesById;
 }
 
+/** A validator's destinations assume that its route runs one way. Stations have no such limit. */
+function rejectSecondDirection({ id, mode, trips }, trip) {
+  const hasLineValidators = mode !== null && !STATION_MODES.includes(mode);
+  if (hasLineValidators && trips.length > 0 && trips[0].directionId !== trip.directionId) {
+    throw createFieldError("route_id", id, "has trips in two directions; each needs its own route");
+  }
+}
+
 /** Returns the trips by id, and adds each to `trips` of its route. */
 async function readTrips(archive, routesById, services) {
   const tripsById = new Map();
@@ -83,9 +92,17 @@ async function readTrips(archive, routesById, services) {
         "is not in calendar.txt or calendar_dates.txt"
       );
     }
-    const trip = { serviceId, headsignText, lineNumber, segments: [] };
+    const trip = {
+      serviceId,
+      directionId: record.direction_id,
+      headsignText,
+      lineNumber,
+      segments: []
+    };
     addUniqueItem("trip_id", record.trip_id, tripsById, trip);
-    getReferencedItem("route_id", record.route_id, routesById, "routes.txt").trips.push(trip);
+    const route = getReferencedItem("route_id", record.route_id, routesById, "routes.txt");
+    rejectSecondDirection(route, trip);
+    route.trips.push(trip);
   });
   return tripsById;
 }

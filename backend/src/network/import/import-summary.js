@@ -1,6 +1,6 @@
 const COUNTS_SQL = `
   SELECT
-    (SELECT count(*) FROM line_versions WHERE NOT isRetired) AS lineCount,
+    (SELECT count(*) FROM line_versions WHERE state = 'live') AS lineCount,
     (SELECT count(*) FROM stops WHERE NOT isRetired) AS stopCount,
     (SELECT count(*) FROM trips) AS tripCount,
     (SELECT max(date) FROM (
@@ -9,7 +9,7 @@ const COUNTS_SQL = `
 
 const FIRST_SERIALS_SQL = `
   SELECT lineKey, recordJson ->> 'id' AS lineId, recordJson ->> '$.serialDeltas[0]' AS firstSerial
-  FROM line_versions WHERE NOT isRetired`;
+  FROM line_versions WHERE state = 'live'`;
 
 /** Returns the size of the network in `file`, and how its lines differ from `previousFile`. */
 export function summarizeImport(file, previousFile) {

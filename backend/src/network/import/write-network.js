@@ -5,13 +5,14 @@ import { encodeCatalogueParts } from "@kavli/rules/catalogue-parts";
 
 import { writeSearchIndex } from "../stop-search.js";
 import { buildLines } from "./build-lines.js";
-import { createLineRecords, writeLines } from "./write-lines.js";
+import { createPayableVersions } from "./payable-versions.js";
+import { writeLines } from "./write-lines.js";
 import { writeStops } from "./write-stops.js";
 import { writeTimetable } from "./write-timetable.js";
 
 /** Compresses the parts here, so that the server only copies bytes. */
-function writeCatalogue(file, { lineRecords, stops }) {
-  for (const { name, text } of encodeCatalogueParts({ lineRecords, stops })) {
+function writeCatalogue(file, { lines, stops }) {
+  for (const { name, text } of encodeCatalogueParts({ lines, stops })) {
     const gzipBody = gzipSync(text, { level: 9 });
     file.run(
       "INSERT INTO catalogue_parts VALUES (?, ?, ?)",
@@ -29,7 +30,6 @@ export function writeNetwork(file, { feed, previousFile, registry }) {
   writeTimetable(file, feed, stopIndexesById);
   writeSearchIndex(file, stops);
   const lines = buildLines(feed.routes, registry);
-  const recordsByKey = createLineRecords(lines, registry, stopIndexesById);
-  const lineRecords = writeLines(file, previousFile, recordsByKey);
-  writeCatalogue(file, { lineRecords, stops });
+  const versions = createPayableVersions(file, { previousFile, lines, registry, stopIndexesById });
+  writeCatalogue(file, { lines: writeLines(file, previousFile, versions), stops });
 }
