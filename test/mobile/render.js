@@ -1,7 +1,7 @@
 import path from "node:path";
 
 import { Stack } from "expo-router";
-import { act, renderRouter } from "expo-router/testing-library";
+import { act, renderRouter, screen } from "expo-router/testing-library";
 
 import { DeviceContext } from "@/device/device-context";
 import { AppProviders } from "@/navigation/app-providers";
@@ -67,6 +67,12 @@ async function renderRoutes(
 /** Launches the app's real routes at `options.url`. */
 export function renderApp(options = {}) {
   return renderRoutes(ROUTES_DIRECTORY, options);
+}
+
+/** Quits the app and launches it again on what storage holds. Pass the same `options.device`. */
+export function relaunchApp(options) {
+  screen.unmount();
+  return renderApp({ session: null, language: null, ...options });
 }
 
 function TestLayout() {

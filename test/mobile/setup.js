@@ -8,6 +8,14 @@ jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").
 
 jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ languageCode: "en" }]) }));
 
+jest.mock("expo-location", () => ({
+  Accuracy: jest.requireActual("expo-location").Accuracy,
+  getForegroundPermissionsAsync: jest.fn(async () => ({ status: "denied" })),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ status: "denied" })),
+  getLastKnownPositionAsync: jest.fn(async () => null),
+  getCurrentPositionAsync: jest.fn()
+}));
+
 jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
 
 // Jest has no layout, and FlashList draws only the rows that fit in its measured size.

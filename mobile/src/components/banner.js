@@ -9,6 +9,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Touchable } from "@/components/touchable";
 import { colors, radii, sizes, spacing, toneColors, withAlpha } from "@/design/tokens";
+import { useAnnouncement } from "@/hooks/use-announcement";
 
 const TONE_ICONS = {
   info: Info,
@@ -20,15 +21,12 @@ const TONE_ICONS = {
 
 export function Banner({ tone = "info", icon, title, message, actionLabel, onAction, onDismiss }) {
   const { t } = useTranslation();
+  useAnnouncement(tone === "danger" && (title ?? message));
   const Icon = icon ?? TONE_ICONS[tone];
   const color = toneColors[tone];
   const toneStyle = { backgroundColor: withAlpha(color, 0.1), borderColor: withAlpha(color, 0.24) };
   return (
-    <View
-      role={tone === "danger" ? "alert" : undefined}
-      aria-live="polite"
-      style={[styles.banner, toneStyle]}
-    >
+    <View role={tone === "danger" ? "alert" : undefined} style={[styles.banner, toneStyle]}>
       <View aria-hidden>
         <Icon size={sizes.icon} color={color} />
       </View>

@@ -30,9 +30,6 @@ export function BrandMark({ size }) {
         <Path d={BRAND_MARK.stemPath} stroke={colors.white} />
         <Circle {...BRAND_MARK.interchange} stroke={colors.white} />
       </G>
-      {BRAND_MARK.terminals.map((terminal) => (
-        <Circle key={terminal.cy} {...terminal} fill={colors.accent} />
-      ))}
     </Svg>
   );
 }

@@ -19,7 +19,7 @@ export function CodeInput({
 }) {
   const inputRef = useRef(null);
 
-  // OtpInput keeps its own text and has no `value` prop.
+  // OtpInput draws its boxes from its own copy of the text, and has no `value` prop.
   useEffect(() => inputRef.current.setValue(value), [value]);
 
   // The library's handler drops Arabic-Indic digits, and its maxLength truncates "123 456".
@@ -27,6 +27,7 @@ export function CodeInput({
     "aria-label": label,
     keyboardAppearance: "dark",
     maxLength: undefined,
+    value,
     onChangeText: (text) => onChange(normalizeDigits(text).replace(/\D/g, "").slice(0, length))
   };
   return (

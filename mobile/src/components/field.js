@@ -2,9 +2,11 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { colors, radii, sizes, spacing } from "@/design/tokens";
+import { useAnnouncement } from "@/hooks/use-announcement";
 
 /** The label above a form control, and its error or hint below. */
 export function Field({ label, isLabelHidden = false, error, hint, children }) {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       {Boolean(label) && !isLabelHidden && (
@@ -14,13 +16,7 @@ export function Field({ label, isLabelHidden = false, error, hint, children }) {
       )}
       {children}
       {Boolean(error) && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          color="danger"
-          style={styles.text}
-        >
+        <AppText role="alert" variant="caption" color="danger" style={styles.text}>
           {error}
         </AppText>
       )}

@@ -1,36 +1,28 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { useState } from "react";
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ScreenHeader } from "@/components/screen-header";
-import { colors, gradients, spacing } from "@/design/tokens";
+import { colors, gradients, sizes, spacing } from "@/design/tokens";
 import { useBottomClearance } from "@/hooks/use-bottom-clearance";
+import { useRefreshControl } from "@/hooks/use-refresh-control";
 
 function ScrollableContent({ onRefresh, style, children }) {
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function handleRefresh() {
-    setIsRefreshing(true);
-    try {
-      await onRefresh();
-    } finally {
-      setIsRefreshing(false);
-    }
-  }
-
-  const refreshControl = onRefresh && (
-    <RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} tintColor={colors.accent} />
-  );
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
-    <ScrollView
-      contentContainerStyle={[styles.scrollContent, style]}
-      indicatorStyle="white"
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-    >
-      {children}
-    </ScrollView>
+    <View style={[styles.scrollFrame, isScrolled && styles.scrolledFrame]}>
+      <ScrollView
+        contentContainerStyle={[styles.scrollContent, style]}
+        indicatorStyle="white"
+        keyboardShouldPersistTaps="handled"
+        refreshControl={useRefreshControl(onRefresh)}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.xs)}
+      >
+        {children}
+      </ScrollView>
+    </View>
   );
 }
 
@@ -68,7 +60,14 @@ export function Screen({
           <View style={[styles.fill, styles.content, contentStyle]}>{children}</View>
         )}
         {Boolean(footer) && (
-          <View style={[styles.footer, { paddingBottom: bottomClearance }]}>{footer}</View>
+          <ScrollView
+            style={styles.footer}
+            contentContainerStyle={[styles.footerContent, { paddingBottom: bottomClearance }]}
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+          >
+            {footer}
+          </ScrollView>
         )}
       </KeyboardAvoidingView>
     </LinearGradient>
@@ -78,6 +77,10 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  scrollFrame: { flex: 1, borderTopWidth: sizes.hairline, borderColor: "transparent" },
+  scrolledFrame: { borderColor: colors.border },
   scrollContent: { flexGrow: 1 },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md }
+  // With large text the footer scrolls instead of covering the content.
+  footer: { flexGrow: 0, maxHeight: "72%" },
+  footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md }
 });

@@ -46,7 +46,7 @@ export function Sheet({
       deviceHeight={frame.height}
       statusBarTranslucent
       navigationBarTranslucent
-      style={[styles.modal, { marginTop: insets.top + spacing.xl }]}
+      style={[styles.modal, { paddingTop: insets.top + spacing.xl }]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.sheet} onAccessibilityEscape={onClose}>
         <ScrollView

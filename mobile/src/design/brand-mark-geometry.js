@@ -1,13 +1,9 @@
-/** Kavli's mark, a K drawn as two transit lines that meet at an interchange, in a 100 by 100 box. */
+/** Kavli's mark, a K drawn as transit lines that meet at an interchange, in a square of `size`. */
 export const BRAND_MARK = {
   size: 100,
   cornerRadius: 26,
   lineWidth: 10,
-  stemPath: "M35 24V38M35 62V76",
-  branchesPath: "M45.5 43L69 27M45.5 57L69 73",
-  interchange: { cx: 35, cy: 50, r: 9.5, strokeWidth: 6 },
-  terminals: [
-    { cx: 69, cy: 27, r: 8 },
-    { cx: 69, cy: 73, r: 8 }
-  ]
+  stemPath: "M34 24V37M34 63V76",
+  branchesPath: "M44 41L56 29Q61 24 68 24H73M44 59L56 71Q61 76 68 76H73",
+  interchange: { cx: 34, cy: 50, r: 10.5, strokeWidth: 7 }
 };

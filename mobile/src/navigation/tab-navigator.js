@@ -6,6 +6,7 @@ import UserRound from "lucide-react-native/icons/user-round";
 import { useTranslation } from "react-i18next";
 
 import { useLanguageSync } from "@/hooks/use-language-sync";
+import { usePushRegistration } from "@/hooks/use-push-registration";
 import { TabBar } from "@/navigation/tab-bar";
 
 const createTabOptions = (title, Icon) => ({ title, tabBarIcon: (props) => <Icon {...props} /> });
@@ -14,6 +15,7 @@ const createTabOptions = (title, Icon) => ({ title, tabBarIcon: (props) => <Icon
 export function TabNavigator() {
   const { t } = useTranslation();
   useLanguageSync();
+  usePushRegistration();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" options={createTabOptions(t("tabs.home"), House)} />

@@ -3,6 +3,7 @@ import CreditCard from "lucide-react-native/icons/credit-card";
 import Moon from "lucide-react-native/icons/moon";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Banner } from "@/components/banner";
@@ -38,7 +39,7 @@ export function AddCardScreen() {
     </>
   );
   return (
-    <Screen title={t("card.title")} footer={footer}>
+    <Screen title={t("card.title")} footer={footer} contentStyle={styles.content}>
       <CardIllustration />
       <AppText color="textSoft" isCentered>
         {t("card.subtitle")}
@@ -68,3 +69,7 @@ export function AddCardScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: "center" }
+});

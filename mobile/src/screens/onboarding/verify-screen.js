@@ -92,13 +92,11 @@ function CodeForm({ phone }) {
   return (
     <Screen title={t("verify.title")} footer={submitButton}>
       <View style={styles.instructions}>
-        <IconCircle icon={MessageSquareText} size={sizes.iconCircleLarge} />
-        <AppText color="textSoft" isCentered>
-          {t("verify.sentTo")}
-        </AppText>
-        <AppText variant="heading" style={styles.phone}>
-          {formatPhone(phone)}
-        </AppText>
+        <IconCircle icon={MessageSquareText} size={sizes.touchTarget} />
+        <View style={styles.recipient}>
+          <AppText color="textSoft">{t("verify.sentTo")}</AppText>
+          <AppText variant="heading">{formatPhone(phone)}</AppText>
+        </View>
       </View>
       <CodeInput
         label={t("verify.code")}
@@ -122,7 +120,12 @@ export function VerifyScreen() {
 }
 
 const styles = StyleSheet.create({
-  instructions: { alignItems: "center", gap: spacing.md, paddingVertical: spacing.sm },
-  phone: { marginTop: -spacing.sm },
+  instructions: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingVertical: spacing.sm
+  },
+  recipient: { flex: 1 },
   countdown: { paddingVertical: spacing.lg, fontVariant: ["tabular-nums"] }
 });

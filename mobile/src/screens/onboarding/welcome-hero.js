@@ -7,6 +7,7 @@ import { BrandMark } from "@/components/brand-mark";
 import { colors, modeColors, spacing } from "@/design/tokens";
 
 const MARK_SIZE = 96;
+const MAX_TAGLINE_WIDTH = 260;
 const MAP_WIDTH = 600;
 const MAP_HEIGHT = 176;
 
@@ -81,7 +82,7 @@ export function WelcomeHero() {
 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, justifyContent: "center" },
-  map: { marginHorizontal: -spacing.lg, marginBottom: -spacing.lg },
+  map: { marginHorizontal: -spacing.lg, marginBottom: -spacing.sm },
   mark: { alignItems: "center", justifyContent: "center" },
-  tagline: { paddingHorizontal: spacing.lg }
+  tagline: { maxWidth: MAX_TAGLINE_WIDTH, alignSelf: "center" }
 });
