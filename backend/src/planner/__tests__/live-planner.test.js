@@ -1,0 +1,79 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { startTestBackend } from "../../../../test/support/test-backend.js";
+import { createLogger } from "../../core/logger.js";
+import { createLivePlanner, MAX_PENDING_PLANS } from "../live-planner.js";
+import { PREDICTION_TTL_MS } from "../prediction-cache.js";
+import { fetchJourneys, listRideLegs } from "./plan-requests.js";
+
+// At 10:00, the 10:00 trip of line 18 has left its first stop, and is due at stop 103 at 10:04.
+const QUERY = { from: "103", to: "114", mode: "now" };
+const RUNNING_TRIP = { lineId: "100181", originDepartureAt: Date.parse("2027-01-10T08:00:00Z") };
+
+async function startPlanner(testContext) {
+  const backend = await startTestBackend(testContext, { logger: createLogger("silent") });
+  const rider = await backend.createRider({ card: null });
+  async function fetchDepartures() {
+    const journeys = await fetchJourneys(rider, QUERY);
+    return journeys.map((journey) => {
+      const [{ departure, realtime }] = listRideLegs(journey);
+      return { departure, realtime };
+    });
+  }
+  return { backend, feed: backend.fakes.realtime, fetchDepartures };
+}
+
+test("a running trip is real-time with its delay, and a later trip is not", async (testContext) => {
+  const { feed, fetchDepartures } = await startPlanner(testContext);
+  feed.delayTrips(RUNNING_TRIP, 300);
+  assert.deepEqual((await fetchDepartures()).slice(0, 2), [
+    { departure: "2027-01-10T08:09:00.000Z", realtime: true },
+    { departure: "2027-01-10T08:24:00.000Z", realtime: false }
+  ]);
+});
+
+test("a cancelled trip is not offered", async (testContext) => {
+  const { feed, fetchDepartures } = await startPlanner(testContext);
+  feed.cancelTrips(RUNNING_TRIP);
+  assert.equal((await fetchDepartures())[0].departure, "2027-01-10T08:24:00.000Z");
+});
+
+test("concurrent plans share one feed request for all their stops", async (testContext) => {
+  const { feed, fetchDepartures } = await startPlanner(testContext);
+  await Promise.all([fetchDepartures(), fetchDepartures()]);
+  assert.deepEqual(feed.requests, [{ stopCodes: ["21103", "21114"] }]);
+});
+
+test("predictions are fetched again once they expire", async (testContext) => {
+  const { backend, feed, fetchDepartures } = await startPlanner(testContext);
+  await fetchDepartures();
+  feed.delayTrips(RUNNING_TRIP, 600);
+  await backend.advanceClockBy(PREDICTION_TTL_MS + 1);
+  assert.equal((await fetchDepartures())[0].departure, "2027-01-10T08:14:00.000Z");
+});
+
+for (const failure of ["hang", "error", "unavailable"]) {
+  test(`a feed failure of kind "${failure}" leaves timetable times`, async (testContext) => {
+    const { feed, fetchDepartures } = await startPlanner(testContext);
+    feed.setFailure(failure);
+    assert.deepEqual((await fetchDepartures())[0], {
+      departure: "2027-01-10T08:04:00.000Z",
+      realtime: false
+    });
+  });
+}
+
+test("a plan beyond the queue limit is refused with 503 before any other ends", async (testContext) => {
+  const { context, clock } = await startTestBackend(testContext);
+  const planLiveJourneys = createLivePlanner(context);
+  const [from, to] = [QUERY.from, QUERY.to].map((stopId) => context.network.getStop(stopId));
+  const query = { from, to, timestamp: clock.now(), isArriveBy: false };
+  const pendingPlans = Array.from({ length: MAX_PENDING_PLANS }, () => planLiveJourneys(query));
+  await assert.rejects(Promise.race([...pendingPlans, planLiveJourneys(query)]), {
+    status: 503,
+    code: "planner_busy"
+  });
+  await Promise.all(pendingPlans);
+  await assert.doesNotReject(planLiveJourneys(query));
+});

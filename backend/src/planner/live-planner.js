@@ -1,0 +1,88 @@
+import { ApiError } from "../core/errors.js";
+import { PREVIEW_INTERVAL_MS } from "../outside/realtime.js";
+import { PLANNER_BUSY } from "./errors.js";
+import { createPredictionCache } from "./prediction-cache.js";
+import { createWorkerClient } from "./worker-client.js";
+
+export const MAX_PENDING_PLANS = 32;
+// The total time that one plan waits for the feed, over all its requests.
+const FEED_TIMEOUT_MS = 800;
+const MAX_REPLAN_COUNT = 4;
+
+/** Returns { stop, timestamp } for each boarding and alighting in `journeys`. */
+function listStopEvents(journeys) {
+  return journeys
+    .flatMap((journey) => journey.legs)
+    .filter((leg) => leg.mode !== "walk")
+    .flatMap((leg) => [
+      { stop: leg.from, timestamp: leg.departureAt },
+      { stop: leg.to, timestamp: leg.arrivalAt }
+    ]);
+}
+
+/** Returns the codes of the stops where `journeys` board or alight within the feed's range. */
+function listMonitoredStopCodes(journeys, now) {
+  const stopCodes = listStopEvents(journeys)
+    .filter(({ stop, timestamp }) => stop.code && Math.abs(timestamp - now) <= PREVIEW_INTERVAL_MS)
+    .map(({ stop }) => stop.code);
+  return [...new Set(stopCodes)];
+}
+
+/** Resolves to the value of `promise`, or to null after `timeoutMs`. */
+function waitWithTimeout(promise, timeoutMs) {
+  let timer;
+  const timeout = new Promise((resolve) => (timer = setTimeout(resolve, timeoutMs, null)));
+  return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
+}
+
+/**
+ * Returns `planLiveJourneys({ from, to, timestamp, isArriveBy })`, which plans in the worker thread
+ * with real-time predictions. It rejects with a 503 when MAX_PENDING_PLANS are in progress.
+ */
+export function createLivePlanner(context) {
+  const getPredictions = createPredictionCache(context);
+  const planInWorker = createWorkerClient({
+    workerUrl: new URL("planner-worker.js", import.meta.url),
+    workerData: { dataDirectory: context.config.dataDirectory },
+    shutdownSignal: context.shutdownSignal
+  });
+  let pendingPlanCount = 0;
+
+  /**
+   * Plans on the timetable, then replans around the stops of that plan with their predictions. A
+   * replan can use other stops, so it repeats until no new predictions appear.
+   */
+  async function planWithPredictions(query) {
+    const predictions = [];
+    const requestedCodes = [];
+    let remainingWaitMs = FEED_TIMEOUT_MS;
+    let journeys = await planInWorker({ ...query, predictions });
+    const corridorStopIndexes = listStopEvents(journeys).map(({ stop }) => stop.stopIndex);
+
+    for (let replanCount = 0; replanCount < MAX_REPLAN_COUNT; replanCount += 1) {
+      const stopCodes = listMonitoredStopCodes(journeys, context.clock.now()).filter(
+        (stopCode) => !requestedCodes.includes(stopCode)
+      );
+      const waitStartTime = performance.now();
+      const newPredictions = await waitWithTimeout(getPredictions(stopCodes), remainingWaitMs);
+      remainingWaitMs = Math.max(0, remainingWaitMs - (performance.now() - waitStartTime));
+      if (!newPredictions?.length) break;
+      requestedCodes.push(...stopCodes);
+      predictions.push(...newPredictions);
+      journeys = await planInWorker({ ...query, predictions, corridorStopIndexes });
+    }
+    return journeys;
+  }
+
+  return async function planLiveJourneys(query) {
+    if (pendingPlanCount >= MAX_PENDING_PLANS) {
+      throw new ApiError(PLANNER_BUSY, { retryAfterSeconds: 1 });
+    }
+    pendingPlanCount += 1;
+    try {
+      return await planWithPredictions(query);
+    } finally {
+      pendingPlanCount -= 1;
+    }
+  };
+}
