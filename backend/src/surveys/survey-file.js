@@ -10,8 +10,14 @@ const idSchema = z
   .regex(/^[a-z][a-z0-9_-]{0,39}$/, "must be 1 to 40 of a-z, 0-9, - and _, starting with a letter")
   .refine((id) => !(id in Object.prototype), "is a reserved word");
 
+const singleLineSchema = z
+  .string()
+  .trim()
+  .min(1)
+  .regex(/^\P{Cc}*$/u, "must not contain a line break, tab or other control character");
+
 function createLocalizedTextSchema(maxLength) {
-  return z.record(z.enum(LANGUAGES), z.string().trim().min(1).max(maxLength));
+  return z.record(z.enum(LANGUAGES), singleLineSchema.max(maxLength));
 }
 
 const optionsSchema = z

@@ -8,7 +8,7 @@ import { ApiError, NOT_FOUND } from "../core/errors.js";
 import { parseRequest } from "../core/request.js";
 import { listPeriodRides } from "../rides/ride-store.js";
 
-const PERIODS_PER_PAGE = 3;
+const PERIODS_PER_PAGE = 2;
 
 const tripsQuerySchema = z.object({
   period: z.string().max(100).optional(),

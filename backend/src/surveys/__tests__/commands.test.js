@@ -9,7 +9,12 @@ import { createRidingRider } from "../../../../test/support/ride-requests.js";
 import { createTestBackend } from "../../../../test/support/test-backend.js";
 import { insertUser } from "../../account/user-store.js";
 import { insertSurveyResponse } from "../survey-store.js";
-import { listSurveys, postAnswers, SURVEY, VALID_ANSWERS } from "./survey-fixture.js";
+import {
+  listSurveys,
+  postAnswers,
+  SURVEY,
+  VALID_ANSWERS
+} from "../../../../test/support/survey-fixture.js";
 
 const [CHOICE_QUESTION, RATING_QUESTION] = SURVEY.questions;
 
@@ -53,6 +58,7 @@ describe("the surveys commands", () => {
 
   for (const [name, overrides, expectedMessage] of [
     ["a missing language", { title: { ...SURVEY.title, ar: undefined } }, /title\.ar/],
+    ["a line break", { title: { ...SURVEY.title, en: "A\nB" } }, /title\.en: .*line break/],
     ["a past date", { openUntil: "2027-01-09" }, /openUntil: 2027-01-09 is in the past/],
     ["a day-first date", { openUntil: "01/02/2027" }, /openUntil: .*YYYY-MM-DD/],
     ["no options", { questions: [{ ...CHOICE_QUESTION, options: [] }] }, /questions\[0]\.options/],

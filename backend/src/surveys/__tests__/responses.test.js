@@ -3,7 +3,12 @@ import { after, before, beforeEach, describe, test } from "node:test";
 
 import { createRidingRider } from "../../../../test/support/ride-requests.js";
 import { createTestBackend } from "../../../../test/support/test-backend.js";
-import { listSurveys, postAnswers, SURVEY, SURVEY_PATH } from "./survey-fixture.js";
+import {
+  listSurveys,
+  postAnswers,
+  SURVEY,
+  SURVEY_PATH
+} from "../../../../test/support/survey-fixture.js";
 
 describe("an open survey", () => {
   let backend;

@@ -32,15 +32,15 @@ describe("a rider with rides in four periods", () => {
   });
   after(() => backend.close());
 
-  test("the first page has the three newest periods", async () => {
+  test("the first page has the two newest periods", async () => {
     const { body } = await rider.api.get("/trips");
-    assert.deepEqual(listStarts(body.periods), ["2027-03-26", "2027-02-26", "2027-01-26"]);
+    assert.deepEqual(listStarts(body.periods), ["2027-03-26", "2027-02-26"]);
   });
 
   test("nextBefore leads to the last page", async () => {
     const { nextBefore } = (await rider.api.get("/trips")).body;
     const { body } = await rider.api.get(`/trips?before=${nextBefore}`);
-    assert.deepEqual(listStarts(body.periods), ["2026-12-26"]);
+    assert.deepEqual(listStarts(body.periods), ["2027-01-26", "2026-12-26"]);
     assert.equal(body.nextBefore, null);
   });
 
@@ -52,7 +52,7 @@ describe("a rider with rides in four periods", () => {
 
   test("an empty period parameter lists the first page", async () => {
     const { body } = await rider.api.get("/trips?period=");
-    assert.equal(body.periods.length, 3);
+    assert.equal(body.periods.length, 2);
   });
 
   test("a ride that was never ended is listed as completed after its validity", async () => {

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import { useTranslation } from "react-i18next";
@@ -7,10 +6,10 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/button";
 import { EmptyState } from "@/components/empty-state";
 import { QueryState } from "@/components/query-state";
+import { RefreshableList } from "@/components/refreshable-list";
 import { Screen } from "@/components/screen";
 import { spacing } from "@/design/tokens";
 import { useFeedback } from "@/hooks/use-feedback";
-import { useRefreshControl } from "@/hooks/use-refresh-control";
 
 import { FeedbackCard } from "./feedback-card";
 
@@ -35,7 +34,6 @@ function FeedbackItem({ feedback }) {
 export function FeedbackListScreen() {
   const { t } = useTranslation("feedback");
   const query = useFeedback();
-  const refreshControl = useRefreshControl(query.refetch);
   return (
     <Screen
       title={t("list.title")}
@@ -54,14 +52,11 @@ export function FeedbackListScreen() {
         }
       >
         {(feedbackList) => (
-          <FlashList
+          <RefreshableList
             data={feedbackList}
             renderItem={({ item }) => <FeedbackItem feedback={item} />}
             keyExtractor={(feedback) => feedback.id}
-            // A new message is inserted at the top, where it must scroll into view.
-            maintainVisibleContentPosition={{ disabled: true }}
-            refreshControl={refreshControl}
-            indicatorStyle="white"
+            onRefresh={query.refetch}
           />
         )}
       </QueryState>

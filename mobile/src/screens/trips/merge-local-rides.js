@@ -2,8 +2,8 @@ import { calculateBestPrice } from "@kavli/rules/best-price";
 import { getPeriodAt } from "@kavli/rules/periods";
 import { compareRides } from "@kavli/rules/ride-history";
 
-/** Returns the `localRides` that are unsynced, or that the cached `periods` lack. */
-function selectUnlistedRides(periods, localRides) {
+/** Returns the `localRides` that are unsynced, or that `periods` lack. */
+function selectNewerRides(periods, localRides) {
   const listedIds = new Set(periods.flatMap(({ rides }) => rides.map(({ id }) => id)));
   return localRides.filter(({ id, syncState }) => syncState !== "synced" || !listedIds.has(id));
 }
@@ -21,11 +21,12 @@ function estimateTotalAgorot(rides, waivedAgorot, pricing) {
 /**
  * Returns the server's `periods`, newest first, with the phone's `localRides` merged into their
  * `rides` and `optimalAgorot`. A period that only the phone knows has a null `id` and `state`.
+ * When `periods` could not be refetched (`isStale`), the phone's copy of a synced ride wins too.
  */
-export function mergeLocalRides({ periods, localRides, pricing, now }) {
+export function mergeLocalRides({ periods, isStale, localRides, pricing, now }) {
   const periodsByStart = new Map(periods.map((period) => [period.start, period]));
   const localRidesByStart = new Map();
-  for (const ride of selectUnlistedRides(periods, localRides)) {
+  for (const ride of isStale ? localRides : selectNewerRides(periods, localRides)) {
     const { start, end } = getPeriodAt(ride.startedAt, pricing.utcOffsets);
     localRidesByStart.set(start, [...(localRidesByStart.get(start) ?? []), ride]);
     if (!periodsByStart.has(start)) {

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
@@ -12,14 +11,13 @@ import { PeriodStatePill } from "./period-state-pill";
 
 /** Heads the rides of `period` in Trips, and opens its bill if the server has one. */
 export function PeriodCard({ period, format }) {
-  const { t } = useTranslation("trips");
-  const { id, start, end, rides, optimalAgorot } = period;
+  const { id, start, end, optimalAgorot } = period;
   const hasBill = id !== null;
   return (
     <Card onPress={hasBill ? () => router.push(`/periods/${id}`) : undefined} style={styles.card}>
       <View style={styles.row}>
         <AppText variant="label" color="textSoft" style={styles.fill}>
-          {format.formatDateRange(start, end)} · {t("rideCount", { count: rides.length })}
+          {format.formatDateRange(start, end)}
         </AppText>
         {hasBill && <DirectionalIcon icon={ChevronRight} />}
       </View>

@@ -1,6 +1,5 @@
 import { getPeriodAt } from "@kavli/rules/periods";
 import { MINUTE_MS } from "@kavli/rules/time";
-import { FlashList } from "@shopify/flash-list";
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,12 +7,12 @@ import { StyleSheet, View } from "react-native";
 import { Banner } from "@/components/banner";
 import { Divider } from "@/components/divider";
 import { QueryState } from "@/components/query-state";
+import { RefreshableList } from "@/components/refreshable-list";
 import { Screen } from "@/components/screen";
 import { Section } from "@/components/section";
 import { spacing } from "@/design/tokens";
 import { useBottomClearance } from "@/hooks/use-bottom-clearance";
 import { useFormat } from "@/hooks/use-format";
-import { useRefreshControl } from "@/hooks/use-refresh-control";
 import { usePeriodDetail } from "@/hooks/use-trips";
 import { useNow, useRides, useUtcOffsets } from "@/rides/ride-hooks";
 
@@ -59,7 +58,6 @@ export function PeriodScreen() {
   const format = useFormat();
   const now = useNow(MINUTE_MS);
   const paddingBottom = useBottomClearance({ isTab: false });
-  const refreshControl = useRefreshControl(query.refetch);
   const period = query.data?.period;
   return (
     <Screen
@@ -69,16 +67,13 @@ export function PeriodScreen() {
     >
       <QueryState query={query}>
         {(detail) => (
-          <FlashList
+          <RefreshableList
             data={detail.rides}
             renderItem={({ item }) => <RideRow ride={item} format={format} now={now} />}
             keyExtractor={(ride) => ride.id}
             ItemSeparatorComponent={RideSeparator}
             ListHeaderComponent={<PeriodHeader detail={detail} />}
-            // Otherwise the list anchors on the first ride, and scrolls when the header grows.
-            maintainVisibleContentPosition={{ disabled: true }}
-            refreshControl={refreshControl}
-            indicatorStyle="white"
+            onRefresh={query.refetch}
             contentContainerStyle={{ paddingBottom }}
           />
         )}

@@ -9,19 +9,9 @@ import { LineBadge } from "@/components/line-badge";
 import { spacing } from "@/design/tokens";
 import { useFormat } from "@/hooks/use-format";
 import { FareReason } from "@/screens/ticket/fare-reason";
+import { RideRoute } from "@/screens/ticket/ride-route";
 
 import { RideStatusPills } from "./ride-status-pills";
-
-function StopName({ label, name }) {
-  return (
-    <View accessible>
-      <AppText variant="caption" color="textMuted">
-        {label}
-      </AppText>
-      <AppText variant="bodyStrong">{name}</AppText>
-    </View>
-  );
-}
 
 /** The line, stops and times of `ride`, and its fare with the reason for it. */
 export function RideFacts({ ride, now }) {
@@ -36,8 +26,7 @@ export function RideFacts({ ride, now }) {
         </AppText>
       </View>
       <RideStatusPills ride={ride} now={now} />
-      <StopName label={t("ride.from")} name={formatName(ride.fromStopName)} />
-      <StopName label={t("ride.to")} name={formatName(ride.toStopName)} />
+      <RideRoute ride={ride} />
       <Divider />
       <LabelValueRow label={t("ride.started")} value={formatTime(ride.startedAt)} />
       {ride.endedAt !== null && (
@@ -48,7 +37,7 @@ export function RideFacts({ ride, now }) {
         <>
           <Divider />
           <LabelValueRow label={t("ride.fare")} value={formatPrice(ride.fareAgorot)} isEmphasized />
-          {ride.state !== "cancelled" && <FareReason ride={ride} />}
+          <FareReason ride={ride} />
         </>
       )}
     </Card>

@@ -1,5 +1,4 @@
 import { MINUTE_MS } from "@kavli/rules/time";
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import Ticket from "lucide-react-native/icons/ticket";
 import { useMemo } from "react";
@@ -11,12 +10,12 @@ import { Button } from "@/components/button";
 import { Divider } from "@/components/divider";
 import { EmptyState } from "@/components/empty-state";
 import { QueryState } from "@/components/query-state";
+import { RefreshableList } from "@/components/refreshable-list";
 import { Screen } from "@/components/screen";
 import { StaleBanner } from "@/components/stale-banner";
 import { spacing } from "@/design/tokens";
 import { useBottomClearance } from "@/hooks/use-bottom-clearance";
 import { useFormat } from "@/hooks/use-format";
-import { useRefreshControl } from "@/hooks/use-refresh-control";
 import { listLoadedPeriods, useTrips } from "@/hooks/use-trips";
 import { useNow, usePricing, useRideEngine, useRides } from "@/rides/ride-hooks";
 
@@ -28,13 +27,19 @@ const getItemType = ({ ride }) => (ride ? "ride" : "period");
 const getItemKey = ({ ride, period }) => ride?.id ?? period.start;
 
 /** Returns the list's items: each { period } followed by a { ride } for each of its rides. */
-function useTripItems(data, now) {
+function useTripItems({ data, isError: isStale }, now) {
   const localRides = useRides();
   const pricing = usePricing();
   return useMemo(() => {
-    const periods = mergeLocalRides({ periods: listLoadedPeriods(data), localRides, pricing, now });
+    const periods = mergeLocalRides({
+      periods: listLoadedPeriods(data),
+      isStale,
+      localRides,
+      pricing,
+      now
+    });
     return periods.flatMap((period) => [{ period }, ...period.rides.map((ride) => ({ ride }))]);
-  }, [data, localRides, pricing, now]);
+  }, [data, isStale, localRides, pricing, now]);
 }
 
 function ItemSeparator({ leadingItem, trailingItem }) {
@@ -47,9 +52,7 @@ function TripList({ items, query, now }) {
   const format = useFormat();
   const engine = useRideEngine();
   const paddingBottom = useBottomClearance({ isTab: true });
-  const refreshControl = useRefreshControl(() =>
-    Promise.all([engine.synchronize(), query.refetch()])
-  );
+  const refreshTrips = () => Promise.all([engine.synchronize(), query.refetch()]);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
@@ -69,7 +72,7 @@ function TripList({ items, query, now }) {
     />
   ) : null;
   return (
-    <FlashList
+    <RefreshableList
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
@@ -77,10 +80,7 @@ function TripList({ items, query, now }) {
       ItemSeparatorComponent={ItemSeparator}
       ListFooterComponent={footer}
       onEndReached={query.isError ? undefined : loadNextPage}
-      // A new period is inserted at the top, where it must scroll into view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={refreshControl}
-      indicatorStyle="white"
+      onRefresh={refreshTrips}
       contentContainerStyle={{ paddingBottom }}
     />
   );
@@ -90,7 +90,7 @@ function TripsContent() {
   const { t } = useTranslation("trips");
   const query = useTrips();
   const now = useNow(MINUTE_MS);
-  const items = useTripItems(query.data, now);
+  const items = useTripItems(query, now);
 
   if (items.length === 0) {
     return (

@@ -1,9 +1,7 @@
 import fs from "node:fs";
 import { fileURLToPath } from "node:url";
 
-export const SURVEY_PATH = fileURLToPath(
-  new URL("../../../../dev/seed/survey.json", import.meta.url)
-);
+export const SURVEY_PATH = fileURLToPath(new URL("../../dev/seed/survey.json", import.meta.url));
 export const SURVEY = JSON.parse(fs.readFileSync(SURVEY_PATH, "utf8"));
 export const VALID_ANSWERS = { frequency: 0, punctuality: 4, suggestion: "More night buses" };
 
