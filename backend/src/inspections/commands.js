@@ -4,11 +4,11 @@ import { formatTimestamp } from "../office/format.js";
 import { createInspector, listInspectors, revokeInspector } from "./inspector-store.js";
 
 export function registerInspectionCommands({ program, getContext, output }) {
-  const group = program.command("inspectors").description("Manage the keys of inspectors' devices");
+  const group = program.command("inspectors").description("manage the keys of inspectors' devices");
 
   group
     .command("issue")
-    .description("Issue a key and print it once")
+    .description("issue a key and print it once")
     .argument("<label>", "who or what holds the key, such as a device's serial number")
     .action((label) => {
       const context = getContext();
@@ -23,7 +23,7 @@ export function registerInspectionCommands({ program, getContext, output }) {
 
   group
     .command("revoke")
-    .description("Revoke a key at once")
+    .description("revoke a key at once")
     .argument("<id>", 'an id from "inspectors list"')
     .action((id) => {
       const context = getContext();
@@ -38,7 +38,7 @@ export function registerInspectionCommands({ program, getContext, output }) {
 
   group
     .command("list")
-    .description("List the keys that were issued")
+    .description("list the keys that were issued")
     .action(() => {
       const context = getContext();
       const rows = listInspectors(context).map((inspector) => ({
