@@ -41,6 +41,7 @@ export async function startStack({ dataDirectory, clock, logger, port = 0, publi
     port: server.port,
     handleRequest: outerApp,
     clock,
+    app: backend.app,
     context: backend.context,
     scheduler: backend.scheduler,
     fakes: services.fakes,

@@ -1,6 +1,7 @@
 import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 
 import { createLogger } from "../../backend/src/core/logger.js";
 import { importSampleNetwork } from "../../dev/network/sample-network.js";
@@ -35,6 +36,9 @@ export async function createTestBackend({
     clock,
     url: stack.url,
     api: createApiClient(stack.url),
+    get app() {
+      return stack.app;
+    },
     get context() {
       return stack.context;
     },
@@ -56,6 +60,8 @@ export async function createTestBackend({
     /** Stops the backend and the fakes, and starts them again on the same data and port. */
     async restart() {
       await stack.close();
+      // One turn of the event loop lets fetch discard its closed keep-alive connections.
+      await sleep(10);
       stack = await startStack({ dataDirectory, clock, logger, port: stack.port });
     },
     async close() {
