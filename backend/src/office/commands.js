@@ -8,7 +8,7 @@ import { formatTimestamp } from "./format.js";
 export function registerMaintenanceCommands({ program, getContext, output }) {
   program
     .command("audit")
-    .description("Show who did what with these commands, newest first")
+    .description("show who did what with these commands, newest first")
     .option("--action <prefix>", 'only actions that start with this, such as "tariffs"')
     .option("--limit <count>", "most entries to show", parsePositiveInteger, 50)
     .action(({ action: actionPrefix = "", limit }) => {
@@ -24,7 +24,7 @@ export function registerMaintenanceCommands({ program, getContext, output }) {
 
   program
     .command("backup")
-    .description("Copy all data while the server runs. The copy works as a DATA_DIRECTORY")
+    .description("copy all data while the server runs; the copy works as a DATA_DIRECTORY")
     .argument("<directory>", "a new or empty directory")
     .action(async (directory) => {
       const context = getContext();

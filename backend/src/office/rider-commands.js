@@ -16,9 +16,9 @@ function requireUser(context, phoneOrId) {
 export function registerRiderCommands({ program, getContext, output }) {
   program
     .command("riders")
-    .description("Look up a rider")
+    .description("look up a rider")
     .command("show")
-    .description("Show a rider's cards and periods, and the rides and charges of one period")
+    .description("show a rider's cards and periods, and the rides and charges of one period")
     .argument("<rider...>", "a phone number in any common form, or a rider id")
     .option("--period <date>", "any date in the period, YYYY-MM-DD; default the latest", parseDate)
     .action((words, { period: date }) => {

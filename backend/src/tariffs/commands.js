@@ -42,16 +42,16 @@ function listTariffRows(context) {
 }
 
 export function registerTariffCommands({ program, getContext, output }) {
-  const group = program.command("tariffs").description("Show and publish prices");
+  const group = program.command("tariffs").description("show and publish prices");
 
   group
     .command("list")
-    .description("List the tariffs by start date")
+    .description("list the tariffs by start date")
     .action(() => output.printTable(listTariffRows(getContext())));
 
   group
     .command("show")
-    .description("Show the tariff in force on a date")
+    .description("show the tariff in force on a date")
     .argument("[date]", "YYYY-MM-DD; default today", parseDate)
     .option("--json", 'print it as a file for "tariffs publish"')
     .action((date, { json }) => {
@@ -63,7 +63,7 @@ export function registerTariffCommands({ program, getContext, output }) {
 
   group
     .command("publish")
-    .description("Publish a tariff that starts after today, or replace one with the same start")
+    .description("publish a tariff that starts after today, or replace one with the same start")
     .argument("<file>", 'a JSON file in the form of "tariffs show --json"')
     .action((filePath) => {
       const { startsOn, isReplacement } = publishTariffFile(getContext(), filePath);
@@ -72,7 +72,7 @@ export function registerTariffCommands({ program, getContext, output }) {
 
   group
     .command("withdraw")
-    .description("Withdraw a tariff that has not started")
+    .description("withdraw a tariff that has not started")
     .argument("<date>", "its start date, YYYY-MM-DD", parseDate)
     .action((date) => {
       withdrawTariff(getContext(), date);
