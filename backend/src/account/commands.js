@@ -22,6 +22,7 @@ function printPendingRequests(context, output, limit) {
     nationalId: user.nationalId,
     approvedAccounts: user.approvedAccountCount,
     phone: user.phone,
+    language: user.language,
     name: `${user.firstName} ${user.lastName}`
   }));
   output.printTable(rows, "No profile awaits approval.");

@@ -43,11 +43,19 @@ const DECISION_TEXTS = {
   }
 };
 
+const REASON_LABELS = { en: "Reason", he: "הסיבה", ar: "السبب", ru: "Причина" };
+
+function formatReasonLine(reason, language) {
+  return reason ? `\n${REASON_LABELS[language]}: ${isolateText(reason)}` : "";
+}
+
 function notifyDecision(context, userId, { status, reason }) {
   const { title, body: explanation } = DECISION_TEXTS[status];
-  const reasonLine = reason ? `\n${isolateText(reason)}` : "";
   const body = Object.fromEntries(
-    LANGUAGES.map((language) => [language, explanation[language] + reasonLine])
+    LANGUAGES.map((language) => [
+      language,
+      explanation[language] + formatReasonLine(reason, language)
+    ])
   );
   withdrawNotices(context, { userId, kind: "profile" });
   createNotice(context, { userId, kind: "profile", title, body, link: "/settings/profile" });
