@@ -9,11 +9,11 @@ import { createSampleFeed } from "./sample-feed.js";
 
 let sampleZipPromise;
 
-/** Returns an uncompressed zip of `files`, which maps a file name to its text or bytes. */
-export async function createZip(files) {
+/** Returns a zip of `files`, which maps a file name to its text or bytes. */
+export async function createZip(files, { compress = false } = {}) {
   const zipFile = new yazl.ZipFile();
   for (const [fileName, content] of Object.entries(files)) {
-    zipFile.addBuffer(Buffer.from(content), fileName, { compress: false });
+    zipFile.addBuffer(Buffer.from(content), fileName, { compress });
   }
   zipFile.end();
   return Buffer.concat(await zipFile.outputStream.toArray());

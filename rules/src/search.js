@@ -43,9 +43,31 @@ export function foldSearchText(text) {
   return listSearchWords(text).join(" ");
 }
 
-/** Folds all languages of `localizedTexts` into one string. Null entries are skipped. */
+/** Abbreviations in the Ministry's names, with the full forms that riders type. */
+const SYNONYM_GROUPS = [
+  ["ת. מרכזית", "תחנה מרכזית", "התחנה המרכזית"],
+  ["ת. רכבת", "תחנת רכבת", "תחנת הרכבת"],
+  ["בי״ח", "ביה״ח", "בית חולים", "בית החולים"],
+  ["בי״ס", "ביה״ס", "בית ספר", "בית הספר"],
+  ["שד׳", "שדרות"],
+  ["ת״א", "תל אביב"],
+  ["י-ם", "ירושלים"],
+  ["ב״ש", "באר שבע"],
+  ["פ״ת", "פתח תקווה"],
+  ["רשל״צ", "ראשל״צ", "ראשון לציון"],
+  ["נתב״ג", "נת-בג", "נמל תעופה בן גוריון"]
+].map((phrases) => phrases.map((phrase) => ` ${foldSearchText(phrase)} `));
+
+/** Folds all languages of `localizedTexts`, and their synonyms, into one string. Nulls are skipped. */
 export function foldLocalizedTexts(localizedTexts) {
-  return foldSearchText(localizedTexts.flatMap((text) => Object.values(text ?? {})).join(" "));
+  const text = foldSearchText(
+    localizedTexts.flatMap((item) => Object.values(item ?? {})).join(" ")
+  );
+  const paddedText = ` ${text} `;
+  const groups = SYNONYM_GROUPS.filter((group) =>
+    group.some((phrase) => paddedText.includes(phrase))
+  );
+  return text + groups.flat().join("");
 }
 
 /** Returns whether `foldedText` contains each of `words`. An empty `words` matches nothing. */

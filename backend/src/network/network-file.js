@@ -36,7 +36,10 @@ export function createNetworkFile(filePath) {
 export function openNetworkFile(dataDirectory) {
   const filePath = getNetworkFilePath(dataDirectory);
   if (!fs.existsSync(filePath)) return createNetworkFile(":memory:");
-  return wrapConnection(new Sqlite(filePath, { readonly: true }));
+  const connection = new Sqlite(filePath, { readonly: true });
+  // Keeps the read lock, which other readers share, instead of taking it for every statement.
+  connection.pragma("locking_mode = EXCLUSIVE");
+  return wrapConnection(connection);
 }
 
 /** Encodes an array of 32-bit integers as a BLOB. */

@@ -86,14 +86,8 @@ CREATE TABLE vehicle_stickers (
   stopIndex INTEGER NOT NULL
 ) STRICT;
 
--- Folded texts of live stops, busiest first. The first nameLength characters are the name.
-CREATE TABLE stop_search (
-  rank INTEGER PRIMARY KEY,
-  stopIndex INTEGER NOT NULL,
-  isStation INTEGER NOT NULL,
-  nameLength INTEGER NOT NULL,
-  text TEXT NOT NULL
-) STRICT;
+-- One row, because the server loads all of it at once: see stop-search.js.
+CREATE TABLE stop_search (entriesJson TEXT NOT NULL) STRICT;
 
 CREATE TABLE catalogue_parts (
   name TEXT PRIMARY KEY,

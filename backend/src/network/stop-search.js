@@ -35,24 +35,28 @@ function getResultKey(stop) {
   return [stop.name.he, stop.town?.he, isStation ? stop.modes : stop.code].join("|");
 }
 
-/** Writes the search table for `stops`, which is indexed by stop index. */
+/** Returns the entry of one result. The first `nameLength` characters of `text` are its name. */
+function createEntry(stopIndexes, stops) {
+  const stop = stops[stopIndexes[0]];
+  const keywords = listKeywords(stop);
+  const codes = new Set(stopIndexes.map((index) => stops[index].code));
+  const nameText = ` ${foldLocalizedTexts([stop.name])}`;
+  return {
+    stopIndex: stopIndexes[0],
+    isStation: keywords.length > 0,
+    nameLength: nameText.length,
+    text: [nameText, foldLocalizedTexts([stop.town, ...keywords]), ...codes].join(" ")
+  };
+}
+
+/** Writes the search entries of the live `stops`, busiest first. `stops` is indexed by stop index. */
 export function writeSearchIndex(file, stops) {
   const rankedIndexes = [...stops.keys()]
     .filter((index) => stops[index].tripCount > 0)
     .sort((first, second) => stops[second].tripCount - stops[first].tripCount);
-  for (const indexes of groupItems(rankedIndexes, (index) => getResultKey(stops[index])).values()) {
-    const stop = stops[indexes[0]];
-    const keywords = listKeywords(stop);
-    const codes = new Set(indexes.map((index) => stops[index].code));
-    const nameText = ` ${foldLocalizedTexts([stop.name])}`;
-    file.run(
-      "INSERT INTO stop_search (stopIndex, isStation, nameLength, text) VALUES (?, ?, ?, ?)",
-      indexes[0],
-      Number(keywords.length > 0),
-      nameText.length,
-      [nameText, foldLocalizedTexts([stop.town, ...keywords]), ...codes].join(" ")
-    );
-  }
+  const groups = groupItems(rankedIndexes, (index) => getResultKey(stops[index]));
+  const entries = [...groups.values()].map((stopIndexes) => createEntry(stopIndexes, stops));
+  file.run("INSERT INTO stop_search VALUES (?)", JSON.stringify(entries));
 }
 
 /** Returns whether each query word, in one of its `wordForms`, starts before `endIndex` in `text`. */
@@ -72,9 +76,9 @@ function getTier({ text, nameLength, isStation }, wordForms) {
   return 4;
 }
 
-/** Loads the search table of `file` and returns `searchStops(query)`. */
+/** Loads the search entries of `file` and returns `searchStops(query)`. */
 export function loadStopSearch(file) {
-  const entries = file.all("SELECT * FROM stop_search ORDER BY rank");
+  const entries = JSON.parse(file.get("SELECT entriesJson FROM stop_search")?.entriesJson ?? "[]");
   return function searchStops(query) {
     const words = [...new Set(listSearchWords(query))];
     const wordForms = words.map((word) => WORD_PREFIXES.map((prefix) => prefix + word));

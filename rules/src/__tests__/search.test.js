@@ -35,3 +35,13 @@ for (const query of ['"', "%", "_", "(", "herzl עכו"]) {
     assert.equal(createSearchMatcher(query)(STOP_TEXTS), false);
   });
 }
+
+for (const [query, name] of [
+  ["תחנה מרכזית תל אביב", "ת.מרכזית ת''א/רציפים"],
+  ["בית חולים רמבם", "בי''ח רמב''ם"],
+  ["ת״א", "תל אביב מרכז"]
+]) {
+  test(`an abbreviation equals its full form: ${query} matches ${name}`, () => {
+    assert.equal(createSearchMatcher(query)([{ he: name }]), true);
+  });
+}

@@ -63,6 +63,13 @@ test("rejects a zip in which one digit is corrupt", async (t) => {
   await assert.rejects(importZipBuffer(openTestContext(t), zipBuffer), /stops\.txt is damaged/);
 });
 
+test("rejects a zip whose compressed data is corrupt", async (t) => {
+  const zipBuffer = await createZip(FEED, { compress: true });
+  const dataOffset = zipBuffer.indexOf("stops.txt") + "stops.txt".length;
+  zipBuffer.fill(0xff, dataOffset, dataOffset + 100);
+  await assert.rejects(importZipBuffer(openTestContext(t), zipBuffer), /stops\.txt is damaged/);
+});
+
 test("rejects names that are not UTF-8", async (t) => {
   const agencies = Buffer.from("agency_id,agency_name\n5,\xe3\xef", "latin1");
   await assert.rejects(

@@ -38,7 +38,10 @@ async function printStickers(backend, lineId, ...options) {
 test("network import prints a summary and records the change", async (t) => {
   const { backend } = await startBackend(t);
   const zipPath = path.join(backend.dataDirectory, "feed.zip");
-  fs.writeFileSync(zipPath, await createZip(createSampleFeed(LINES.slice(0, 1))));
+  fs.writeFileSync(
+    zipPath,
+    await createZip(createSampleFeed(LINES.slice(0, 1)), { compress: true })
+  );
   const text = await backend.runOffice("network", "import", zipPath);
   assert.match(text, /Imported 2 lines, 3 stops and 4 trips/);
   assert.equal(

@@ -50,8 +50,11 @@ function sortRowsByStop(text) {
 
 const EQUIVALENT_FEEDS = {
   "a BOM and CRLF": mapTexts((text) => `\ufeff${text.replaceAll("\n", "\r\n")}\r\n`),
+  "mixed line endings": mapTexts((text) => text.replace("\n", "\r\n")),
   "blank lines": mapTexts((text) => text.replaceAll("\n", "\n\n")),
-  "quoted fields": mapTexts((text) => text.replace(/[^,\n]+/g, '"$&"')),
+  "quoted fields and CRLF": mapTexts((text) =>
+    text.replace(/[^,\n]+/g, '"$&"').replaceAll("\n", "\r\n")
+  ),
   "spaces after commas": mapTexts((text) => text.replaceAll(",", ", ")),
   "reversed columns": mapTexts((text) =>
     text.replace(/.+/g, (row) => row.split(",").reverse().join(","))

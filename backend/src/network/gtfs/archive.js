@@ -61,6 +61,8 @@ function parseCsv(stream, fileName, onRow) {
     });
     Papa.parse(stream, {
       delimiter: ",",
+      // Fields are trimmed, which removes the CR of a CRLF, so a file may mix both line endings.
+      newline: "\n",
       // Despite its name, the split-based fast mode is the slower one on short fields.
       fastMode: false,
       beforeFirstChunk: (text) => text.replace(/^\ufeff/, ""),

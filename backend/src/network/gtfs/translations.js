@@ -1,7 +1,11 @@
 import { LANGUAGES } from "@kavli/rules/languages";
 
-/** Collapses whitespace, and writes the feed's three abbreviation marks ('', " and ״) as one. */
-const normalizeName = (text) => text.replace(/''|״/g, '"').replace(/\s+/g, " ").trim();
+/** Collapses blanks and control characters, and writes the abbreviation marks ('', " and ״) as one. */
+const normalizeName = (text) =>
+  text
+    .replace(/''|״/g, '"')
+    .replace(/[\s\p{Cc}]+/gu, " ")
+    .trim();
 
 /** Reads translations.txt, if present, and returns `localize(hebrewText)`. */
 export async function readTranslations(archive) {
