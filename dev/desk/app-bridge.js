@@ -1,15 +1,18 @@
 /** Runs in the app's browser build, and serves the dev desk that shows the app in an iframe. */
-import { BarcodeDetector } from "barcode-detector/polyfill";
+import "barcode-detector/polyfill";
 import { router } from "expo-router";
 
 const MIN_QR_CODE_WIDTH = 200;
+const CANVAS_SIZE = 600;
 
 async function decodeQrCode(svgElement) {
   const image = new Image();
   const markup = new XMLSerializer().serializeToString(svgElement);
   image.src = `data:image/svg+xml,${encodeURIComponent(markup)}`;
   await image.decode();
-  const [barcode] = await new BarcodeDetector({ formats: ["qr_code"] }).detect(image);
+  const canvas = new OffscreenCanvas(CANVAS_SIZE, CANVAS_SIZE);
+  canvas.getContext("2d").drawImage(image, 0, 0, CANVAS_SIZE, CANVAS_SIZE);
+  const [barcode] = await new window.BarcodeDetector({ formats: ["qr_code"] }).detect(canvas);
   return barcode?.rawValue;
 }
 
@@ -30,9 +33,10 @@ const COMMANDS = {
 };
 
 export function connectToDesk() {
-  const deskOrigin = `http://${location.hostname}:${process.env.EXPO_PUBLIC_DESK_PORT}`;
-  window.addEventListener("message", async ({ origin, data, ports: [replyPort] }) => {
-    if (origin !== deskOrigin) return;
+  window.addEventListener("message", async ({ source, origin, data, ports: [replyPort] }) => {
+    const isFromDesk =
+      source === window.parent && origin.startsWith(`http://${location.hostname}:`);
+    if (!isFromDesk || !Object.hasOwn(COMMANDS, data?.command)) return;
     replyPort.postMessage(await COMMANDS[data.command](data.argument));
   });
 }

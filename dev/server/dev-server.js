@@ -39,7 +39,7 @@ export async function runDevServer({ apiPort, hasApp, hasLan, ...dataOptions }) 
     stack.scheduler.startPolling();
 
     const shutdownSignal = waitForShutdownSignal();
-    const expo = hasApp ? startExpo({ port: appPort, apiUrl: publicUrl, deskPort, lanHost }) : null;
+    const expo = hasApp ? startExpo({ port: appPort, apiUrl: publicUrl, lanHost }) : null;
     if (expo) resources.push(expo);
     const connection = createConnectionSwitch(stack.handleRequest);
     const desk = createDeskApp({ stack, connection, seed, expo });

@@ -8,7 +8,12 @@ import { LOOPBACK_HOST } from "./http-server.js";
 
 export const EXPO_PROJECT_ROOT = path.dirname(import.meta.dirname);
 export const EXPO_CLI_PATH = createRequire(import.meta.url).resolve("expo/bin/cli");
-export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: "1",
+  EXPO_NO_TELEMETRY: "1",
+  // Unless headless, Expo downloads a debugger and announces itself by Bonjour, even when offline.
+  EXPO_UNSTABLE_HEADLESS: "1"
+};
 
 const RETRY_INTERVAL_MS = 500;
 
@@ -20,7 +25,7 @@ async function requestWebBundle(pageUrl) {
 }
 
 /** Starts Expo's bundler on `port`. `exited` resolves to its exit code. */
-export function startExpo({ port, apiUrl, deskPort, lanHost }) {
+export function startExpo({ port, apiUrl, lanHost }) {
   const hostFlag = lanHost ? "--lan" : "--localhost";
   const child = spawn(process.execPath, [EXPO_CLI_PATH, "start", "--port", port, hostFlag], {
     cwd: EXPO_PROJECT_ROOT,
@@ -29,7 +34,6 @@ export function startExpo({ port, apiUrl, deskPort, lanHost }) {
       ...process.env,
       ...EXPO_ENVIRONMENT,
       EXPO_PUBLIC_API_URL: apiUrl,
-      EXPO_PUBLIC_DESK_PORT: deskPort,
       REACT_NATIVE_PACKAGER_HOSTNAME: lanHost
     }
   });

@@ -70,11 +70,6 @@
           <h2 id="riders-title">Test riders</h2>
           <ul id="riders" class="list"></ul>
         </section>
-
-        <section class="card" aria-labelledby="ledger-title">
-          <h2 id="ledger-title">Gateway ledger</h2>
-          <ul id="ledger" class="list" tabindex="0" aria-label="Transactions"></ul>
-        </section>
       </div>
 
       <div class="column">
@@ -123,6 +118,11 @@
             <input type="datetime-local" name="now" required aria-label="New time" />
             <button>Move forward</button>
           </form>
+        </section>
+
+        <section class="card" aria-labelledby="ledger-title">
+          <h2 id="ledger-title">Gateway ledger</h2>
+          <ul id="ledger" class="list" tabindex="0" aria-label="Transactions"></ul>
         </section>
       </div>
 

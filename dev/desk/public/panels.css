@@ -49,7 +49,7 @@
   text-align: center;
 }
 #messages {
-  height: 160px;
+  height: 224px;
 }
 #stickers {
   height: 272px;

@@ -23,7 +23,7 @@ function createThumbnail(code) {
 
 function createStickerItem(sticker) {
   const { code, mode, enabled, stopName, headsign } = sticker;
-  const badge = createElement("span", { className: "badge" }, formatLine(sticker));
+  const badge = createElement("bdi", { className: "badge" }, formatLine(sticker));
   badge.style.background = `var(--${mode})`;
   const route = [stopName, headsign].filter(Boolean).map(formatName).join(" to ");
   const onclick = createListener(() => sendAppCommand("openSticker", code));

@@ -61,6 +61,7 @@ export async function createAppDriver({ page, backend, appUrl, usesSystemClock }
     openSignedIn,
     advanceClockBy,
     advanceClockTo: (isoTime) => advanceClockBy(Date.parse(isoTime) - backend.clock.now()),
+    connection,
     setConnection: connection.setState,
     close: apiServer.close
   };

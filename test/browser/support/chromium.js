@@ -3,7 +3,7 @@ import path from "node:path";
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome.exe"];
 
-function findChromium() {
+export function findChromium() {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
   const executablePath = process.env.PATH.split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
