@@ -148,3 +148,13 @@ test("an import that needs more codes than are free is refused", async (t) => {
   context.database.run(insertBlockSql, MAX_SERIAL - 1, JSON.stringify([["101", 1]]));
   await assert.rejects(importLines(context, [OTHER_LINE]), /No validator code is left/);
 });
+
+test("the write lock is released after the codes of every 100 lines", async (t) => {
+  const context = openTestContext(t);
+  const transaction = t.mock.method(context.database, "transaction");
+  const lines = Array.from({ length: 125 }, (_, index) =>
+    createLine([101, 102], { catalogueNumber: index + 1 })
+  );
+  const { lineCount } = await importLines(context, lines);
+  assert.deepEqual([lineCount, transaction.mock.callCount()], [250, 3]);
+});
