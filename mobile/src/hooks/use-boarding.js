@@ -1,5 +1,5 @@
-import { HOUR_MS } from "@kavli/rules/time";
-import { replaceEqualDeep, useQuery } from "@tanstack/react-query";
+import { HOUR_MS, SECOND_MS } from "@kavli/rules/time";
+import { replaceEqualDeep, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 
 import { useCatalogue } from "@/rides/ride-hooks";
@@ -7,6 +7,24 @@ import { fetchBoarding } from "@/services/validators-api";
 
 // Longer than any ride, so that a code that only the server knew still works for that ride offline.
 const SERVER_ANSWER_RETENTION_MS = 12 * HOUR_MS;
+const CATALOGUE_READ_RETENTION_MS = 2 * SECOND_MS;
+
+function getCatalogueQueryOptions(catalogue, code) {
+  return {
+    queryKey: ["boarding", "catalogue", code],
+    queryFn: () => catalogue.findBoarding(code),
+    staleTime: CATALOGUE_READ_RETENTION_MS,
+    gcTime: CATALOGUE_READ_RETENTION_MS,
+    meta: { isPersisted: false }
+  };
+}
+
+/** Returns a function that reads a code from the catalogue, for the first render of useBoarding. */
+export function usePrefetchBoarding() {
+  const queryClient = useQueryClient();
+  const catalogue = useCatalogue();
+  return (code) => queryClient.prefetchQuery(getCatalogueQueryOptions(catalogue, code));
+}
 
 function getStatus({ boarding, isUnknown, localQuery, serverQuery }) {
   if (isUnknown) return "unknown";
@@ -22,18 +40,15 @@ function getStatus({ boarding, isUnknown, localQuery, serverQuery }) {
  */
 export function useBoarding(code) {
   const catalogue = useCatalogue();
-  const commonOptions = { enabled: code !== null, staleTime: 0, meta: { isPersisted: false } };
-  const localQuery = useQuery({
-    ...commonOptions,
-    queryKey: ["boarding", "catalogue", code],
-    queryFn: () => catalogue.findBoarding(code),
-    gcTime: 0
-  });
+  const enabled = code !== null;
+  const localQuery = useQuery({ ...getCatalogueQueryOptions(catalogue, code), enabled });
   const serverQuery = useQuery({
-    ...commonOptions,
     queryKey: ["boarding", "server", code],
     queryFn: () => fetchBoarding(code),
-    gcTime: SERVER_ANSWER_RETENTION_MS
+    staleTime: 0,
+    gcTime: SERVER_ANSWER_RETENTION_MS,
+    meta: { isPersisted: false },
+    enabled
   });
 
   const hasServerAnswered = serverQuery.isFetchedAfterMount && serverQuery.isSuccess;

@@ -11,12 +11,10 @@ import { Screen } from "@/components/screen";
 import { useFormat } from "@/hooks/use-format";
 import { useAreRidesLoaded } from "@/rides/ride-hooks";
 import { BoardingSheet } from "@/screens/destination/boarding-sheet";
-import { DestinationPicker } from "@/screens/destination/destination-picker";
+import { NewRidePicker } from "@/screens/destination/new-ride-picker";
 import { UnresolvedCode } from "@/screens/destination/unresolved-code";
 import { useBoardingChoice } from "@/screens/destination/use-boarding-choice";
 import { useBoardingLocation } from "@/screens/destination/use-boarding-location";
-import { useStartRide } from "@/screens/destination/use-start-ride";
-import { RefusalSheet } from "@/screens/scan/refusal-sheet";
 import { useStandingRefresh } from "@/screens/scan/use-standing-refresh";
 
 function Destination({ code }) {
@@ -25,7 +23,6 @@ function Destination({ code }) {
   const areRidesLoaded = useAreRidesLoaded();
   const choice = useBoardingChoice(code);
   const { nearbyStop, canSort, isNearestFirst, toggleOrder } = useBoardingLocation(choice.boarding);
-  const { startRide, refusalCode } = useStartRide(choice.validator);
   const [isOfferDismissed, setIsOfferDismissed] = useState(false);
   // "unmounted", "open" or "closing". iOS shows one modal at a time, so a refusal waits for this one.
   const [sheetState, setSheetState] = useState("unmounted");
@@ -59,13 +56,14 @@ function Destination({ code }) {
         isScrollable={status !== "ready"}
       >
         {status === "ready" ? (
-          <DestinationPicker
+          <NewRidePicker
+            validator={choice.validator}
+            canShowRefusal={sheetState === "unmounted"}
             boarding={choice.boarding}
             isNearestFirst={isNearestFirst}
             notice={nearbyStopOffer}
             // A station's validator is fixed to that station, so it needs no correction.
             onChangeBoarding={choice.boarding.line.id === null ? undefined : openSheet}
-            onConfirm={startRide}
           />
         ) : (
           <UnresolvedCode status={status} onRetry={choice.retry} />
@@ -79,7 +77,6 @@ function Destination({ code }) {
           onHidden={() => setSheetState("unmounted")}
         />
       )}
-      <RefusalSheet refusalCode={sheetState === "unmounted" ? refusalCode : null} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { memo, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, Easing, ScrollView, StyleSheet, View } from "react-native";
 
@@ -36,31 +36,38 @@ function getFareLabel({ quote, currentFareAgorot }, t, { formatPrice }) {
   return t("ride:fare.newLabel", { price: formatPrice(currentFareAgorot) });
 }
 
+const FareSummary = memo(function FareSummary({ quote, rides, currentFareAgorot }) {
+  const { t } = useTranslation("ride");
+  const format = useFormat();
+  return (
+    <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.details}>
+      <View style={styles.summary}>
+        <View accessible style={styles.destination}>
+          <AppText variant="caption" color="textMuted">
+            {t("destination.to")}
+          </AppText>
+          <AppText variant="heading">{format.formatName(quote.toStopName)}</AppText>
+        </View>
+        <View accessible style={styles.fare}>
+          <AppText variant="caption" color="textMuted">
+            {getFareLabel({ quote, currentFareAgorot }, t, format)}
+          </AppText>
+          <AppText variant="title">{format.formatPrice(quote.fareAgorot)}</AppText>
+        </View>
+      </View>
+      <FareDetails ride={quote} rides={rides} />
+    </ScrollView>
+  );
+});
+
 /** The fare of `quote` with its reason, above Confirm. `currentFareAgorot` is the fare it replaces. */
 export function FareBar({ quote, rides, currentFareAgorot, errorMessage, onConfirm }) {
   const { t } = useTranslation("ride");
-  const format = useFormat();
   const paddingBottom = useBottomClearance();
   const translateY = useEntranceOffset();
   return (
     <Animated.View style={[styles.bar, { paddingBottom, transform: [{ translateY }] }]}>
-      <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.details}>
-        <View style={styles.summary}>
-          <View accessible style={styles.destination}>
-            <AppText variant="caption" color="textMuted">
-              {t("destination.to")}
-            </AppText>
-            <AppText variant="heading">{format.formatName(quote.toStopName)}</AppText>
-          </View>
-          <View accessible style={styles.fare}>
-            <AppText variant="caption" color="textMuted">
-              {getFareLabel({ quote, currentFareAgorot }, t, format)}
-            </AppText>
-            <AppText variant="title">{format.formatPrice(quote.fareAgorot)}</AppText>
-          </View>
-        </View>
-        <FareDetails ride={quote} rides={rides} />
-      </ScrollView>
+      <FareSummary quote={quote} rides={rides} currentFareAgorot={currentFareAgorot} />
       <ErrorBanner error={errorMessage} />
       <Button label={t("destination.confirm")} onPress={onConfirm} />
     </Animated.View>
@@ -77,7 +84,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceSolid,
     boxShadow: shadows.floating
   },
-  details: { gap: spacing.xs, paddingHorizontal: spacing.xs },
+  details: { gap: spacing.sm, paddingHorizontal: spacing.xs },
   summary: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md },
   destination: { flexGrow: 1, flexBasis: MIN_NAME_WIDTH },
   fare: { flexShrink: 1, alignItems: "flex-end" }

@@ -43,8 +43,8 @@ export function RecentDestinations({ destinations, selectedKey, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  shortcuts: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  scroller: { flexGrow: 0, marginEnd: -spacing.lg },
+  shortcuts: { gap: spacing.sm, paddingEnd: spacing.lg },
   shortcut: {
     minHeight: sizes.touchTarget,
     flexDirection: "row",

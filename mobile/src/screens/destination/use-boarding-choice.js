@@ -9,8 +9,11 @@ import { useBoarding } from "@/hooks/use-boarding";
 export function useBoardingChoice(scannedCode) {
   const [codes, setCodes] = useState({ directionCode: scannedCode, stopCode: null });
   const { directionCode, stopCode } = codes;
-  const scanned = useBoarding(scannedCode).boarding;
-  const { boarding: direction, status, retry } = useBoarding(directionCode);
+  const scannedResult = useBoarding(scannedCode);
+  const scanned = scannedResult.boarding;
+  const isCorrected = scanned !== null && directionCode !== scannedCode;
+  const correctedResult = useBoarding(isCorrected ? directionCode : null);
+  const { boarding: direction, status, retry } = isCorrected ? correctedResult : scannedResult;
 
   const boarding = useMemo(() => {
     if (!direction || stopCode === null) return direction;

@@ -1,5 +1,5 @@
 import MapPin from "lucide-react-native/icons/map-pin";
-import PiggyBank from "lucide-react-native/icons/piggy-bank";
+import Wallet from "lucide-react-native/icons/wallet";
 import QrCode from "lucide-react-native/icons/qr-code";
 import { useTranslation } from "react-i18next";
 
@@ -11,7 +11,7 @@ import { colors } from "@/design/tokens";
 const STEPS = [
   { name: "scan", icon: QrCode, color: colors.violet },
   { name: "pick", icon: MapPin, color: colors.blue },
-  { name: "pay", icon: PiggyBank, color: colors.accent }
+  { name: "pay", icon: Wallet, color: colors.accent }
 ];
 
 export function FirstRideGuide() {

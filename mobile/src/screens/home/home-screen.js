@@ -1,9 +1,10 @@
 import { isRideBillable } from "@kavli/rules/ride-history";
+import { memo, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Screen } from "@/components/screen";
 import { spacing } from "@/design/tokens";
-import { useActiveRide, useRideEngine } from "@/rides/ride-hooks";
+import { useActiveRide, useAreRidesLoaded, useRideEngine } from "@/rides/ride-hooks";
 import { ActiveRideCard } from "@/screens/home/active-ride-card";
 import { FirstRideGuide } from "@/screens/home/first-ride-guide";
 import { Greeting } from "@/screens/home/greeting";
@@ -16,10 +17,8 @@ import { NoticeList } from "@/screens/notices/notice-list";
 import { SurveyBanner } from "@/screens/surveys/survey-banner";
 import { useRecordedRides } from "@/screens/ticket/use-recorded-rides";
 
-export function HomeScreen() {
+const HomeContent = memo(function HomeContent({ activeRide, rides, isLoaded }) {
   const engine = useRideEngine();
-  const activeRide = useActiveRide();
-  const rides = useRecordedRides();
   const billableRides = rides.filter(isRideBillable);
   return (
     <Screen isTab onRefresh={engine.synchronize} footer={<ScanButton />}>
@@ -30,11 +29,20 @@ export function HomeScreen() {
       {activeRide && <ActiveRideCard ride={activeRide} />}
       <RideNotices />
       <NoticeList />
-      <SpendingCard rides={rides} />
+      {isLoaded && <SpendingCard rides={rides} />}
       <SurveyBanner />
-      {billableRides.length > 0 ? <RecentRides rides={billableRides} /> : <FirstRideGuide />}
+      <RecentRides rides={billableRides} />
+      {isLoaded && billableRides.length === 0 && <FirstRideGuide />}
     </Screen>
   );
+});
+
+export function HomeScreen() {
+  // Home stays mounted under the ticket, which must be drawn first when a ride starts.
+  const activeRide = useDeferredValue(useActiveRide());
+  const rides = useDeferredValue(useRecordedRides());
+  const isLoaded = useDeferredValue(useAreRidesLoaded());
+  return <HomeContent activeRide={activeRide} rides={rides} isLoaded={isLoaded} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import { summarizeSpending } from "@kavli/rules/spending";
 import { HOUR_MS } from "@kavli/rules/time";
 import { router } from "expo-router";
-import PiggyBank from "lucide-react-native/icons/piggy-bank";
+import Wallet from "lucide-react-native/icons/wallet";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -51,7 +51,7 @@ export function SpendingCard({ rides }) {
       </View>
       {spending.savingAgorot > 0 && (
         <IconText
-          icon={PiggyBank}
+          icon={Wallet}
           color="success"
           text={t("spending.saving", { price: formatPrice(spending.savingAgorot) })}
         />

@@ -7,6 +7,7 @@ import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { TextField } from "@/components/text-field";
 import { colors, spacing, typography } from "@/design/tokens";
+import { StickerIllustration } from "@/screens/scan/sticker-illustration";
 
 const MAX_DIGIT_FONT_SCALE = 1.3;
 
@@ -31,6 +32,7 @@ export function CodeEntry({ onCode, onClose }) {
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <StickerIllustration />
       <Card style={styles.card}>
         <TextField
           label={t("scan.codeLabel")}

@@ -1,6 +1,10 @@
+// Routes load on first use. These imports load the next two before a sticker is read.
+import "@/screens/destination/destination-screen";
+import "@/screens/ticket/ticket-screen";
+
 import Flashlight from "lucide-react-native/icons/flashlight";
 import KeyboardIcon from "lucide-react-native/icons/keyboard";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -25,24 +29,15 @@ import { Viewfinder } from "@/screens/scan/viewfinder";
 
 const VIEWFINDER_STATUSES = ["checking", "granted"];
 
-/** An active ride is refused on Destination instead, where the rider can end it and go on. */
-function useRefusalBeforeScan() {
-  const refusalCode = useStartRefusal();
-  return refusalCode === "ride_active" ? null : refusalCode;
-}
-
-export function ScanScreen() {
+const Scanner = memo(function Scanner({ refusalCode }) {
   const { t } = useTranslation("ride");
   const padding = { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomClearance() };
   const isScreenActive = useScreenActive();
-  const refusalCode = useRefusalBeforeScan();
   const camera = useCameraAccess({ isScreenActive, canPrompt: !refusalCode });
   const openDestination = useOpenDestination();
   const { hasForeignCode, reportForeignCode } = useForeignCodeMessage();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isTyping, setIsTyping] = useState(false);
-  useStandingRefresh();
-  useScanPosition();
 
   const hasCamera = camera.status === "granted";
   return (
@@ -91,6 +86,14 @@ export function ScanScreen() {
       <RefusalSheet refusalCode={refusalCode} />
     </KeyboardAvoidingView>
   );
+});
+
+export function ScanScreen() {
+  const refusalCode = useStartRefusal();
+  useStandingRefresh();
+  useScanPosition();
+  // An active ride is refused on Destination instead, where the rider can end it and go on.
+  return <Scanner refusalCode={refusalCode === "ride_active" ? null : refusalCode} />;
 }
 
 const styles = StyleSheet.create({

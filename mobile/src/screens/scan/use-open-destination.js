@@ -3,8 +3,11 @@ import { router, useFocusEffect } from "expo-router";
 import { useCallback, useRef } from "react";
 import { Keyboard } from "react-native";
 
+import { usePrefetchBoarding } from "@/hooks/use-boarding";
+
 /** Returns a function that opens Destination for a code, once each time this screen has focus. */
 export function useOpenDestination() {
+  const prefetchBoarding = usePrefetchBoarding();
   // A ref, because the camera reports the same sticker again before React can render.
   const hasOpened = useRef(false);
   useFocusEffect(
@@ -13,12 +16,13 @@ export function useOpenDestination() {
     }, [])
   );
 
-  return function openDestination(code) {
+  return async function openDestination(code) {
     if (hasOpened.current) return;
     hasOpened.current = true;
-    Keyboard.dismiss();
-    router.push(`/v/${code}`);
     // A phone without a vibration motor rejects, which needs no handling.
     impactAsync(ImpactFeedbackStyle.Medium).catch(() => {});
+    Keyboard.dismiss();
+    await prefetchBoarding(code);
+    router.push(`/v/${code}`);
   };
 }

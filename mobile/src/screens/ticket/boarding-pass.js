@@ -61,6 +61,6 @@ export function BoardingPass({ ride }) {
 
 const styles = StyleSheet.create({
   pass: { overflow: "hidden", borderRadius: radii.xl, backgroundColor: colors.surfaceSolid },
-  route: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  route: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
   details: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md }
 });

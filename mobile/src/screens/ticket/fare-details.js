@@ -2,7 +2,7 @@ import { calculateBillIncrease } from "@kavli/rules/fare-quote";
 import { getShortPassName } from "@kavli/rules/pass-names";
 import { findCoveringPass } from "@kavli/rules/spending";
 import Hourglass from "lucide-react-native/icons/hourglass";
-import PiggyBank from "lucide-react-native/icons/piggy-bank";
+import Wallet from "lucide-react-native/icons/wallet";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -26,7 +26,7 @@ function BillIncreaseLine({ ride, rides }) {
   const text = pass
     ? t("fare.passReached", { pass: getShortPassName(pass, language), price })
     : t("fare.billIncrease", { price });
-  return <IconText icon={PiggyBank} color="success" text={text} />;
+  return <IconText icon={Wallet} color="success" text={text} />;
 }
 
 /** The FareReason of a current or quoted `ride`, with its effect on the bill for `rides`. */

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 
-/** Shows the ticket of `rideId` directly above Home, so that Back does not return to the camera. */
+/** Shows the ticket of `rideId` directly above the tabs, so that Back does not open the camera. */
 export function openTicket(rideId) {
-  router.dismissTo("/");
+  router.dismissAll();
   router.push(`/ticket/${rideId}`);
 }

@@ -37,13 +37,12 @@ export function PassHeader({ ride }) {
             {t(`modes.${ride.mode}`)}
           </AppText>
         </View>
-        {isActive ? (
-          <RunningClock format={format} />
-        ) : (
-          <AppText variant="bodyStrong" color="onBright">
-            {format.formatDate(ride.startedAt)}
+        <View style={styles.time}>
+          {isActive && <RunningClock format={format} />}
+          <AppText variant="label" color="onBright">
+            {format.formatDateWithYear(ride.startedAt)}
           </AppText>
-        )}
+        </View>
       </View>
       {isActive && <MovingBand color={color} />}
     </View>
@@ -61,5 +60,6 @@ const styles = StyleSheet.create({
   },
   badge: { backgroundColor: withAlpha(colors.white, 0.55) },
   operator: { flexGrow: 1, flexBasis: MIN_OPERATOR_WIDTH },
-  clock: { fontVariant: ["tabular-nums"], paddingHorizontal: spacing.xs }
+  time: { alignItems: "flex-end", paddingEnd: spacing.xs },
+  clock: { fontVariant: ["tabular-nums"], marginBottom: -spacing.xs }
 });

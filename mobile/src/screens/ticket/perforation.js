@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
+    marginBottom: spacing.xs,
     marginHorizontal: -NOTCH_SIZE / 2
   },
   notch: {

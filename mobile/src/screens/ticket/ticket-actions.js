@@ -3,6 +3,7 @@ import { SECOND_MS } from "@kavli/rules/time";
 import { router } from "expo-router";
 import Flag from "lucide-react-native/icons/flag";
 import TicketX from "lucide-react-native/icons/ticket-x";
+import Undo2 from "lucide-react-native/icons/undo-2";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -26,7 +27,8 @@ function CancelButton({ ride, onPress }) {
     <Button
       label={`${t("ticket.cancel")} · ${formatCountdown(remainingMs)}`}
       aria-label={t("ticket.cancel")}
-      variant="ghost"
+      icon={Undo2}
+      variant="secondary"
       isCompact
       onPress={onPress}
     />
@@ -54,8 +56,9 @@ export function TicketActions({ ride }) {
   const engine = useRideEngine();
   const isSignedIn = useSessionStore((session) => session.status === "signedIn");
   const isActive = ride.state === "active";
-  const hasDeadlinePassed = useHasPassed(getCancellationDeadline(ride));
-  const canCancel = !hasDeadlinePassed && canCancelRide(ride, ride.startedAt);
+  const cancellationDeadline = getCancellationDeadline(ride);
+  const canCancel =
+    !useHasPassed(cancellationDeadline) && canCancelRide(ride, cancellationDeadline);
   // Null until a sheet is first opened, and then { name, isOpen }.
   const [sheet, setSheet] = useState(null);
   const openSheet = (name) => setSheet({ name, isOpen: true });
@@ -112,7 +115,7 @@ export function TicketActions({ ride }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { marginTop: "auto", gap: spacing.xs },
+  actions: { marginTop: "auto", gap: spacing.sm },
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   button: { flexGrow: 1, flexShrink: 1 }
 });

@@ -4,17 +4,20 @@ import { AccessibilityInfo } from "react-native";
 
 import { useFormat } from "@/hooks/use-format";
 import { useRideEngine, useStartRefusal } from "@/rides/ride-hooks";
+import { DestinationPicker } from "@/screens/destination/destination-picker";
+import { RefusalSheet } from "@/screens/scan/refusal-sheet";
 import { openTicket } from "@/screens/ticket/open-ticket";
 
 // A screen reader drops an announcement that is made during a screen transition.
 const ANNOUNCEMENT_DELAY_MS = 700;
 
-/** Returns `startRide(trip)` for the scanned `validator`, and the refusal that it would meet. */
-export function useStartRide(validator) {
+/** The DestinationPicker that starts a ride at the scanned `validator`, or shows its refusal. */
+export function NewRidePicker({ validator, canShowRefusal, ...pickerProps }) {
   const { t } = useTranslation("ride");
   const { formatName, formatPrice } = useFormat();
   const engine = useRideEngine();
-  const refusalCode = useStartRefusal({ isValidatorEnabled: validator?.enabled });
+  const refusalCode = useStartRefusal({ isValidatorEnabled: validator.enabled });
+  // The ride being started must not refuse itself as "ride_active".
   const [isStarting, setIsStarting] = useState(false);
 
   function announceRide({ toStopName, fareAgorot }) {
@@ -34,6 +37,10 @@ export function useStartRide(validator) {
     }
   }
 
-  // The ride being started must not refuse itself as "ride_active".
-  return { startRide, refusalCode: validator && !isStarting ? refusalCode : null };
+  return (
+    <>
+      <DestinationPicker {...pickerProps} onConfirm={startRide} />
+      <RefusalSheet refusalCode={canShowRefusal && !isStarting ? refusalCode : null} />
+    </>
+  );
 }

@@ -1,0 +1,77 @@
+import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { IconText } from "@/components/icon-text";
+import { modeColors, spacing } from "@/design/tokens";
+import { useFormat } from "@/hooks/use-format";
+import { BoardingCard } from "@/screens/destination/boarding-card";
+import { LineSegment } from "@/screens/destination/line-segment";
+import { RecentDestinations } from "@/screens/destination/recent-destinations";
+import { listRecentDestinations } from "@/screens/destination/stop-list-items";
+import { StopSearch } from "@/screens/destination/stop-search";
+
+const MIN_SEARCHABLE_STOP_COUNT = 7;
+
+function TransferHint({ creditAgorot }) {
+  const { t } = useTranslation("ride");
+  const { formatPrice } = useFormat();
+  const isTransfer = creditAgorot > 0;
+  const text = isTransfer
+    ? t("destination.transferFares", { price: formatPrice(creditAgorot) })
+    : t("destination.transferEnded");
+  return <IconText icon={ArrowLeftRight} color={isTransfer ? "success" : "warning"} text={text} />;
+}
+
+/** Which parts show is decided on the first render, so that no later change moves the rows below. */
+export function StopListHeader({
+  boarding,
+  destinations,
+  rides,
+  query,
+  selectedKey,
+  currentKey,
+  onQueryChange,
+  onSelect,
+  onChangeBoarding
+}) {
+  const creditAgorot = destinations[0]?.quote.transferCreditAgorot;
+  const [hasTransferHint] = useState(creditAgorot > 0);
+  const [initialRides] = useState(rides);
+  const otherDestinations = destinations.filter(({ key }) => key !== currentKey);
+  const recentDestinations = listRecentDestinations(otherDestinations, initialRides);
+  const hasSearch = destinations.length >= MIN_SEARCHABLE_STOP_COUNT;
+  const hasShortcuts = recentDestinations.length > 0 && query === "";
+  return (
+    <View style={styles.header}>
+      <BoardingCard
+        boarding={boarding}
+        isConnected={destinations.length > 0}
+        onChange={onChangeBoarding}
+      />
+      {(hasSearch || hasShortcuts || hasTransferHint) && (
+        <View style={styles.toolsRow}>
+          <LineSegment color={modeColors[boarding.line.mode]} />
+          <View style={styles.tools}>
+            {hasSearch && <StopSearch query={query} onChange={onQueryChange} />}
+            {hasShortcuts && (
+              <RecentDestinations
+                destinations={recentDestinations}
+                selectedKey={selectedKey}
+                onSelect={onSelect}
+              />
+            )}
+            {hasTransferHint && <TransferHint creditAgorot={creditAgorot} />}
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg },
+  toolsRow: { flexDirection: "row", gap: spacing.md, paddingStart: spacing.lg },
+  tools: { flex: 1, gap: spacing.md, paddingTop: spacing.md }
+});

@@ -1,0 +1,71 @@
+import { DAY_MS, HOUR_MS } from "@kavli/rules/time";
+import { screen } from "expo-router/testing-library";
+
+import { respondWithError } from "../../../../../test/mobile/fake-api.js";
+import {
+  buildRide,
+  FIRST_CODE,
+  pressButton,
+  pressRadio,
+  queryText,
+  normalizeText,
+  renderRideApp
+} from "../../../../../test/mobile/ride-screens.js";
+
+function expectTotals(pattern) {
+  const card = screen.getByRole("button", { name: /This period/ });
+  expect(card).toHaveTextContent(pattern, { normalizer: normalizeText });
+}
+
+async function startRideAndOpenHome(api) {
+  await renderRideApp({ url: `/v/${FIRST_CODE}`, api });
+  await pressRadio("Market");
+  await pressButton("Confirm");
+  await pressButton("Back");
+}
+
+function buildRefusingApi(code, syncResult) {
+  return {
+    "POST /rides": respondWithError(409, code, ""),
+    "POST /rides/sync": ({ body }) => ({
+      results: body.events.map(({ eventId }) => ({ eventId, ...syncResult }))
+    })
+  };
+}
+
+test("totals are at the best price, with the period's close date", async () => {
+  const rides = [DAY_MS, 6 * HOUR_MS, 4 * HOUR_MS, 2 * HOUR_MS].map((ageMs) =>
+    buildRide({ ageMs })
+  );
+  await renderRideApp({ standing: { rides } });
+  expectTotals(/Today₪17\.503 ridesThis period₪25\.50Closes 25 Jan/);
+  expect(queryText("The best price saves you ₪6.50")).toBeOnTheScreen();
+});
+
+test("a ride that has not been sent counts in the totals", async () => {
+  await startRideAndOpenHome();
+  expectTotals(/Today₪8\.00/);
+  expect(queryText("Saved rides will be sent when you are back online")).toBeOnTheScreen();
+});
+
+test("the live ticket is one tap away", async () => {
+  const ride = buildRide({ ageMs: 0, state: "active" });
+  await renderRideApp({ standing: { rides: [ride] } });
+  await pressButton(/^Show ticket to .Market/);
+  expect(screen).toHavePathname(`/ticket/${ride.id}`);
+});
+
+test("a card refusal after the ticket is a notice that can be dismissed", async () => {
+  await startRideAndOpenHome(buildRefusingApi("card_declined", { status: "accepted" }));
+  expect(queryText(/Your ride to Market .* stands/)).toBeOnTheScreen();
+  await pressButton("Dismiss");
+  expect(queryText(/Your card was declined/)).toBeNull();
+});
+
+test("a ride that the server refuses keeps its ticket and leaves the totals", async () => {
+  const syncResult = { status: "refused", error: { code: "unknown_stop" } };
+  await startRideAndOpenHome(buildRefusingApi("unknown_stop", syncResult));
+  expect(queryText(/was not recorded, and you are not charged/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /^Show ticket/ })).toBeOnTheScreen();
+  expectTotals(/Today₪0\.00/);
+});
