@@ -8,7 +8,6 @@ import { readDatabaseBytes } from "../../../../test/support/database-bytes.js";
 import { createTestBackend } from "../../../../test/support/test-backend.js";
 import { createLogger } from "../../core/logger.js";
 import { insertCodeRequest } from "../code-store.js";
-import { verifySignInCode } from "../sign-in-codes.js";
 
 describe("sign-in", () => {
   const logLines = [];
@@ -180,9 +179,7 @@ describe("sign-in", () => {
     await triggerLockout();
     const code = getLastCode();
     await backend.restart();
-    assert.throws(() => verifySignInCode(backend.context, { phone, code }), {
-      code: "sign_in_locked"
-    });
+    assert.equal((await verifyCode(code)).body.error.code, "sign_in_locked");
   });
 
   test("a lockout ends after 10 minutes", async () => {

@@ -10,6 +10,7 @@ import { ListRow } from "@/components/list-row";
 import { Screen } from "@/components/screen";
 import { StaleBanner } from "@/components/stale-banner";
 import { useMe } from "@/hooks/use-me";
+import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { RiderSummary } from "@/screens/account/rider-summary";
 import { SignOutRow } from "@/screens/account/sign-out-row";
 import { NOTICE_ICONS } from "@/screens/notices/notice-icons";
@@ -23,6 +24,7 @@ function LinkRow({ route, ...rowProps }) {
 export function AccountScreen() {
   const { t } = useTranslation("account");
   const meQuery = useMe();
+  useRefetchOnFocus(meQuery);
   const user = useSessionStore((session) => session.user);
   return (
     <Screen isTab title={t("common:tabs.account")} onRefresh={meQuery.refetch}>

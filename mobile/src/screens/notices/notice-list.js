@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/banner";
 import { useFormat } from "@/hooks/use-format";
 import { useDismissNotice, useNotices } from "@/hooks/use-notices";
+import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { NOTICE_ICONS } from "@/screens/notices/notice-icons";
 
 const MAX_VISIBLE_NOTICES = 3;
@@ -19,10 +20,11 @@ function selectVisibleNotices(notices) {
 export function NoticeList() {
   const { t } = useTranslation("account");
   const { getName } = useFormat();
-  const { data: notices = [] } = useNotices();
+  const noticesQuery = useNotices();
+  useRefetchOnFocus(noticesQuery);
   const { mutate: dismissNotice } = useDismissNotice();
 
-  return selectVisibleNotices(notices).map(({ id, kind, title, body, link }) => (
+  return selectVisibleNotices(noticesQuery.data ?? []).map(({ id, kind, title, body, link }) => (
     <Banner
       key={id}
       tone={kind === "card" ? "warning" : "info"}
