@@ -6,6 +6,7 @@ import fc from "fast-check";
 
 import { MAX_JOURNEY_COUNT } from "../search/journey-search.js";
 import { TRANSFER_MARGIN_SECONDS } from "../search/raptor.js";
+import { listRideLegs } from "./plan-requests.js";
 import { expandTrips, findEarliestArrival, findLatestDeparture } from "./reference-search.js";
 import { createTestPlanner, DAILY_CALENDAR } from "./test-network.js";
 
@@ -102,8 +103,6 @@ const plans = scenarios.flatMap(({ runs, departAtJourneys, arriveByJourneys }) =
   { runs, journeys: departAtJourneys },
   { runs, journeys: arriveByJourneys }
 ]);
-
-const listRideLegs = (journey) => journey.legs.filter((leg) => leg.mode !== "walk");
 
 test("the random networks include unreachable destinations and journeys of three rides", () => {
   const journeys = plans.flatMap((plan) => plan.journeys);

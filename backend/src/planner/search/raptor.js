@@ -7,6 +7,7 @@
  * multiplied by the direction's sign, so that lower is better in both.
  */
 import { NO_DROP_OFF, NO_PICKUP } from "../../network/network-file.js";
+import { createLabels, setLabel } from "./labels.js";
 import { ARRIVAL, DEPARTURE, getStopTime } from "./schedule.js";
 
 export const FORWARD = {
@@ -28,42 +29,7 @@ export const BACKWARD = {
 /** The margin that every transfer needs on top of its walk. */
 export const TRANSFER_MARGIN_SECONDS = 60;
 
-const UNREACHED_COST = 1e9;
 const NONE = -1;
-
-/**
- * Returns the best known label of each stop: its cost, the total walk so far, and the last ride, as
- * an index into `search.rides` and the position at which that ride was exited.
- */
-function createLabels(stopCount, oppositeLabels) {
-  const costs = new Int32Array(stopCount).fill(UNREACHED_COST);
-  if (oppositeLabels) {
-    // Only a time that the opposite search reached can be part of a journey.
-    for (let stop = 0; stop < stopCount; stop += 1) costs[stop] = 1 - oppositeLabels.costs[stop];
-  }
-  return {
-    costs,
-    walkSeconds: new Int32Array(stopCount),
-    rideIndexes: new Int32Array(stopCount),
-    exitPositions: new Int32Array(stopCount),
-    isImproved: new Uint8Array(stopCount),
-    improvedStops: []
-  };
-}
-
-function setLabel(labels, stop, cost, walkSeconds, rideIndex, exitPosition) {
-  labels.costs[stop] = cost;
-  labels.walkSeconds[stop] = walkSeconds;
-  labels.rideIndexes[stop] = rideIndex;
-  labels.exitPositions[stop] = exitPosition;
-  if (!labels.isImproved[stop]) labels.improvedStops.push(stop);
-  labels.isImproved[stop] = 1;
-}
-
-function clearImprovedStops(labels) {
-  labels.isImproved.fill(0);
-  labels.improvedStops = [];
-}
 
 /** Returns the index of the best trip of `group` that can be entered at `minCost`, or NONE. */
 function findTrip({ sign, entryEvent }, group, position, minCost) {
@@ -107,15 +73,21 @@ function scanTripGroup({ direction, entries, exits, rides, maxCost }, group, fir
     }
     if (!isImproved[stop] || restrictions[position] & entryRestriction) continue;
 
-    if (tripIndex !== NONE) {
+    const minCost = entryCosts[stop];
+    let betterIndex = NONE;
+    if (tripIndex === NONE) {
+      betterIndex = findTrip(direction, group, position, minCost);
+    } else {
       // Entering here must give a better trip, or the same trip after less walking.
-      const requiredIndex = entries.walkSeconds[stop] < walkSeconds ? tripIndex : tripIndex - sign;
-      if (requiredIndex < 0 || requiredIndex >= startTimes.length) continue;
-      const offset = offsets[timingIndexes[requiredIndex] + 2 * position + entryEvent];
-      if (sign * (startTimes[requiredIndex] + offset) < entryCosts[stop]) continue;
+      let index = entries.walkSeconds[stop] < walkSeconds ? tripIndex : tripIndex - sign;
+      for (; index >= 0 && index < startTimes.length; index -= sign) {
+        const offset = offsets[timingIndexes[index] + 2 * position + entryEvent];
+        if (sign * (startTimes[index] + offset) < minCost) break;
+        betterIndex = index;
+      }
     }
-    tripIndex = findTrip(direction, group, position, entryCosts[stop]);
-    if (tripIndex === NONE) continue;
+    if (betterIndex === NONE) continue;
+    tripIndex = betterIndex;
     walkSeconds = entries.walkSeconds[stop];
     rides.push({
       group,
@@ -131,8 +103,10 @@ function scanTripGroup({ direction, entries, exits, rides, maxCost }, group, fir
 function scanPatterns(search, { timetable, groupsByPatternId }, remainingRideCount) {
   const { firstIndexes, values } = timetable.visits;
   const { sign } = search.direction;
+  const { isImproved } = search.entries;
   const firstPositions = new Int32Array(groupsByPatternId.length).fill(NONE);
-  for (const stop of search.entries.improvedStops) {
+  for (let stop = 0; stop < isImproved.length; stop += 1) {
+    if (!isImproved[stop]) continue;
     for (let index = firstIndexes[stop]; index < firstIndexes[stop + 1]; index += 2) {
       const patternId = values[index];
       const position = values[index + 1];
@@ -147,13 +121,14 @@ function scanPatterns(search, { timetable, groupsByPatternId }, remainingRideCou
       return;
     for (const group of groupsByPatternId[patternId]) scanTripGroup(search, group, firstPosition);
   });
-  clearImprovedStops(search.entries);
+  isImproved.fill(0);
 }
 
 function relaxFootpaths(search, { firstIndexes, values }, remainingRideCount) {
   const { entries, exits, maxCost, minRideCounts } = search;
-  for (const fromStop of exits.improvedStops) {
-    if (minRideCounts?.byStop[fromStop] > remainingRideCount) continue;
+  const { isImproved } = exits;
+  for (let fromStop = 0; fromStop < isImproved.length; fromStop += 1) {
+    if (!isImproved[fromStop] || minRideCounts?.byStop[fromStop] > remainingRideCount) continue;
     const readyCost = exits.costs[fromStop] + TRANSFER_MARGIN_SECONDS;
     const rideIndex = exits.rideIndexes[fromStop];
     const exitPosition = exits.exitPositions[fromStop];
@@ -165,7 +140,7 @@ function relaxFootpaths(search, { firstIndexes, values }, remainingRideCount) {
       setLabel(entries, stop, cost, exits.walkSeconds[fromStop] + seconds, rideIndex, exitPosition);
     }
   }
-  clearImprovedStops(exits);
+  isImproved.fill(0);
 }
 
 /** Returns the rides that lead to the exit label of `stop`, in travel order. */
@@ -199,21 +174,19 @@ function findBestTarget({ exits }, targetWalks) {
 
 /**
  * Searches from `startTime` towards `limitTime`, which is inclusive. `originWalks` and
- * `destinationWalks` are arrays of { stopIndex, seconds }. The optional `minRideCounts`, from
- * `countRidesToTarget`, prunes what cannot reach the target within `maxRideCount`.
+ * `destinationWalks` are arrays of { stopIndex, seconds }. Two options prune the search:
+ * `minRideCounts`, from `countRidesToTarget`, and `oppositeSearch`, the value that a search in the
+ * other direction returned.
  *
- * Returns { results, entries, exits }. `results` has one { time, rides } for each ride count that
- * improves on fewer rides: `time` is the earliest arrival forward and the latest departure backward.
- * Passing that object as `oppositeSearch` restricts a search in the other direction to the stops and
- * times that it reached.
+ * Its `results` has one { time, rides } for each ride count that improves on fewer rides. `time` is
+ * the earliest arrival forward, and the latest departure backward.
  */
 export function runRaptor(schedule, { originWalks, destinationWalks }, options) {
   const { direction, startTime, limitTime, maxRideCount, minRideCounts, oppositeSearch } = options;
   const { stops, footpaths } = schedule.timetable;
   const [sourceWalks, targetWalks] =
     direction === FORWARD ? [originWalks, destinationWalks] : [destinationWalks, originWalks];
-  const entries = createLabels(stops.length, oppositeSearch?.exits);
-  const exits = createLabels(stops.length, oppositeSearch?.entries);
+  const { entries, exits } = createLabels(stops.length, oppositeSearch);
   const maxCost = direction.sign * limitTime;
   const search = { direction, entries, exits, rides: [], maxCost, minRideCounts };
   for (const { stopIndex, seconds } of sourceWalks) {
@@ -221,7 +194,7 @@ export function runRaptor(schedule, { originWalks, destinationWalks }, options) 
   }
 
   const results = [];
-  for (let round = 1; round <= maxRideCount && entries.improvedStops.length > 0; round += 1) {
+  for (let round = 1; round <= maxRideCount && entries.isImproved.includes(1); round += 1) {
     scanPatterns(search, schedule, maxRideCount - round + 1);
     const target = findBestTarget(search, targetWalks);
     const maxTargetCost = results.length === 0 ? search.maxCost : search.maxCost - 1;
@@ -231,5 +204,5 @@ export function runRaptor(schedule, { originWalks, destinationWalks }, options) 
     }
     relaxFootpaths(search, footpaths, maxRideCount - round);
   }
-  return { results, entries, exits };
+  return { results, entryCosts: entries.costs, exitCosts: exits.costs };
 }

@@ -1,12 +1,20 @@
 /** Bounds that follow from how patterns connect, whatever their times. */
 
-const UNREACHABLE = 255;
+// Most of the network lies one ride beyond this depth, so a deeper search costs more than it saves.
+const MAX_DEPTH = 2;
 
 /** Calls `visit` with the first value of each pair that an adjacency array holds for `stop`. */
 function forEachAdjacent({ firstIndexes, values }, stop, visit) {
   for (let index = firstIndexes[stop]; index < firstIndexes[stop + 1]; index += 2) {
     visit(values[index]);
   }
+}
+
+/** Lowers `counts[index]` to `count`, and appends `index` to `loweredIndexes` if it changed. */
+function lowerCount(counts, index, count, loweredIndexes) {
+  if (counts[index] <= count) return;
+  counts[index] = count;
+  loweredIndexes.push(index);
 }
 
 /**
@@ -16,30 +24,33 @@ function forEachAdjacent({ firstIndexes, values }, stop, visit) {
  */
 export function countRidesToTarget({ timetable, groupsByPatternId }, targetStops) {
   const { stops, patterns, visits, footpaths } = timetable;
-  const byPattern = new Uint8Array(patterns.length).fill(UNREACHABLE);
-  const byStop = new Uint8Array(stops.length).fill(UNREACHABLE);
-  const isExpanded = new Uint8Array(stops.length);
-  const queue = [];
+  const byPattern = new Uint8Array(patterns.length).fill(MAX_DEPTH + 2);
+  const byStop = new Uint8Array(stops.length).fill(MAX_DEPTH + 1);
+  const byBoardingStop = byStop.slice();
+  let alightingStops = [];
+  for (const stop of targetStops) lowerCount(byStop, stop, 0, alightingStops);
 
-  function enqueueStop(stop, rideCount) {
-    if (byStop[stop] !== UNREACHABLE) return;
-    byStop[stop] = rideCount;
-    queue.push(stop);
-  }
-
-  function expandPattern(patternId, rideCount) {
-    if (byPattern[patternId] !== UNREACHABLE || groupsByPatternId[patternId].length === 0) return;
-    byPattern[patternId] = rideCount;
-    for (const stop of patterns[patternId].stopIndexes) {
-      if (isExpanded[stop]) continue;
-      isExpanded[stop] = 1;
-      forEachAdjacent(footpaths, stop, (nearbyStop) => enqueueStop(nearbyStop, rideCount));
+  for (let count = 1; alightingStops.length > 0; count += 1) {
+    const patternIds = [];
+    for (const stop of alightingStops) {
+      forEachAdjacent(visits, stop, (patternId) =>
+        lowerCount(byPattern, patternId, count, patternIds)
+      );
     }
-  }
+    if (count > MAX_DEPTH) break;
 
-  for (const stop of targetStops) enqueueStop(stop, 0);
-  for (const stop of queue) {
-    forEachAdjacent(visits, stop, (patternId) => expandPattern(patternId, byStop[stop] + 1));
+    const boardingStops = [];
+    for (const patternId of patternIds) {
+      if (groupsByPatternId[patternId].length === 0) continue;
+      for (const stop of patterns[patternId].stopIndexes)
+        lowerCount(byBoardingStop, stop, count, boardingStops);
+    }
+    alightingStops = [];
+    for (const stop of boardingStops) {
+      forEachAdjacent(footpaths, stop, (nearbyStop) =>
+        lowerCount(byStop, nearbyStop, count, alightingStops)
+      );
+    }
   }
   return { byPattern, byStop };
 }
