@@ -1,5 +1,3 @@
-const { transform } = require("jest-expo/jest-preset");
-
 // Prefixes of the packages that ship ES modules or JSX.
 const TRANSFORMED_PACKAGES = [
   "@expo",
@@ -13,13 +11,30 @@ const TRANSFORMED_PACKAGES = [
   "standard-navigation"
 ];
 
+function createProject(platform, testPattern) {
+  const babelOptions = {
+    presets: ["babel-preset-expo"],
+    caller: { name: "metro", bundler: "jest", platform }
+  };
+  return {
+    preset: `jest-expo/${platform}`,
+    rootDir: __dirname,
+    roots: ["<rootDir>", "<rootDir>/../test/mobile"],
+    testMatch: [testPattern],
+    setupFilesAfterEnv: ["<rootDir>/../test/mobile/setup.js"],
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+    transform: {
+      "\\.[jt]sx?$": ["babel-jest", babelOptions],
+      "\\.mjs$": ["babel-jest", babelOptions]
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`]
+  };
+}
+
 module.exports = {
-  preset: "jest-expo",
-  roots: ["<rootDir>", "<rootDir>/../test/mobile"],
-  testMatch: ["**/*.test.js"],
   testTimeout: 60_000,
-  setupFilesAfterEnv: ["<rootDir>/../test/mobile/setup.js"],
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
-  transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
-  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`]
+  projects: [
+    createProject("ios", "**/*.test.js"),
+    createProject("android", "**/production-entry.test.js")
+  ]
 };

@@ -1,5 +1,7 @@
 import { View } from "react-native";
 
+import { createMemoryFiles } from "../support/memory-files.js";
+
 function FakeMapView(props) {
   return <View testID="map-view" {...props} />;
 }
@@ -11,7 +13,6 @@ function FakeDateTimePicker(props) {
 /** Returns device services with in-memory storage and Jest mock functions. */
 export function createFakeDevice(overrides) {
   const secrets = new Map();
-  const fileTexts = new Map();
   return {
     settings: { apiUrl: "https://api.kavli.example", supportEmail: "support@kavli.example" },
     secureStore: {
@@ -19,12 +20,7 @@ export function createFakeDevice(overrides) {
       setItem: async (key, value) => secrets.set(key, value),
       deleteItem: async (key) => secrets.delete(key)
     },
-    files: {
-      readText: async (name) => fileTexts.get(name) ?? null,
-      writeText: async (name, text) => fileTexts.set(name, text),
-      deleteFile: async (name) => fileTexts.delete(name),
-      listFiles: async () => [...fileTexts.keys()]
-    },
+    files: createMemoryFiles(),
     push: {
       getPermission: jest.fn(async () => "unavailable"),
       getToken: jest.fn(async () => null),

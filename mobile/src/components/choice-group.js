@@ -18,7 +18,6 @@ function RadioRow({ option, isSelected, ...radioProps }) {
     <ListRow
       title={option.label}
       subtitle={option.description}
-      value={option.detail}
       trailing={indicator}
       hasChevron={false}
       style={isSelected && styles.selectedRow}
@@ -38,8 +37,7 @@ function Segment({ option, isSelected, ...radioProps }) {
 }
 
 /**
- * A single choice among `options`, an array of { value, label, description?, detail?,
- * accessibilityLabel? }.
+ * A single choice among `options`, an array of { value, label, description?, accessibilityLabel? }.
  * `layout` is "list" or "segmented".
  */
 export function ChoiceGroup({ label, value, onChange, options, layout = "list", ...fieldProps }) {

@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   box: {
     flex: 1,
     height: sizes.control + spacing.sm,
-    borderRadius: radii.lg,
+    borderRadius: radii.md,
     borderColor: colors.borderStrong,
     backgroundColor: colors.surfaceInset
   },

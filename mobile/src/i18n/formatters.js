@@ -33,15 +33,16 @@ function createDateFormatters(t, utcOffsets) {
   const getClockTime = (time) => getIsraelTime(convertToTimestamp(time), utcOffsets);
   const formatTime = (time) => isolateLeftToRight(getClockTime(time).slice(0, 5));
   const formatDate = (time) => t("dates.date", getDateParts(time));
+  const formatDateWithYear = (time) => t("dates.dateWithYear", getDateParts(time));
   return {
     formatTime,
     formatTimeWithSeconds: (time) => isolateLeftToRight(getClockTime(time)),
     formatDate,
-    formatDateWithYear: (time) => t("dates.dateWithYear", getDateParts(time)),
+    formatDateWithYear,
     formatWeekdayDate: (time) => t("dates.weekdayDate", getDateParts(time)),
     formatDateTime: (time) =>
       t("dates.dateTime", { date: formatDate(time), time: formatTime(time) }),
-    formatDateRange: (start, end) => `${formatDate(start)} – ${formatDate(end)}`
+    formatDateRange: (start, end) => `${formatDate(start)} – ${formatDateWithYear(end)}`
   };
 }
 

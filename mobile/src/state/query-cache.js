@@ -32,6 +32,12 @@ function shouldDehydrateQuery(query) {
   return query.state.data !== undefined && query.meta?.isPersisted !== false;
 }
 
+/** Saves only the first page of an infinite query, so that a long history fits. */
+function serializeData(data) {
+  if (!data?.pages) return data;
+  return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
+}
+
 function createRiderStorage(userId) {
   return {
     getItem: (key) => AsyncStorage.getItem(key),
@@ -59,7 +65,7 @@ export function persistQueryCache(queryClient, userId) {
     }),
     buster: `${CACHE_VERSION}:${userId}`,
     maxAge: Infinity,
-    dehydrateOptions: { shouldDehydrateQuery }
+    dehydrateOptions: { shouldDehydrateQuery, serializeData }
   });
 }
 

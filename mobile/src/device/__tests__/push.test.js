@@ -3,7 +3,17 @@ import { Platform } from "react-native";
 
 import { push } from "@/device/push";
 
-jest.mock("expo-notifications");
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: {},
+  addNotificationReceivedListener: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getExpoPushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn()
+}));
 
 const TOKEN_OPTIONS = { channelName: "Notices", shouldPrompt: true };
 

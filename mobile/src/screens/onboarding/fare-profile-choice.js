@@ -22,7 +22,7 @@ export function FareProfileChoice({ control, user }) {
   const options = PROFILES.map((value) => ({
     value,
     label: t(`common:profiles.${value}`),
-    detail: discounts[value]
+    description: discounts[value]
       ? t("profile.discount", { percent: isolateLeftToRight(`${discounts[value]}%`) })
       : t("profile.fullFare")
   }));

@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   hero: { flexGrow: 1, justifyContent: "center" },
   map: { marginHorizontal: -spacing.lg, marginBottom: -spacing.sm },
   mark: { alignItems: "center", justifyContent: "center" },
-  tagline: { maxWidth: MAX_TAGLINE_WIDTH, alignSelf: "center" }
+  tagline: { maxWidth: MAX_TAGLINE_WIDTH, alignSelf: "center", marginTop: spacing.sm }
 });
