@@ -16,7 +16,7 @@ export function getVisibleText(page, text) {
 
 /** Waits on Home until the catalogue is stored. */
 export function waitUntilReadyForOffline(page) {
-  return page.getByText("Ready for offline rides").waitFor();
+  return page.getByText("Ready for offline rides", { exact: true }).waitFor();
 }
 
 /** Goes from Home to Destination by typing `validatorCode`. */
@@ -44,4 +44,15 @@ export async function startRide(page, trip) {
   await typeValidatorCode(page, trip.validatorCode);
   await selectDestination(page, trip.toStopName.en);
   await confirmRide(page);
+}
+
+/** Goes from a live ticket to Home, ending the ride. */
+export async function endRide(page) {
+  for (const label of ["End ride", "End ride now", "Done"]) await getButton(page, label).click();
+}
+
+/** Returns the fares that the server holds for `rider`, in time order. */
+export async function listServerFares(rider) {
+  const { body } = await rider.api.get("/standing");
+  return body.rides.map(({ fareAgorot }) => fareAgorot);
 }

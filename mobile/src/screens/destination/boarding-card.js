@@ -9,7 +9,8 @@ import { modeColors, sizes, spacing } from "@/design/tokens";
 import { useFormat } from "@/hooks/use-format";
 import { LineSegment } from "@/screens/destination/line-segment";
 
-const MIN_TEXT_WIDTH = 120;
+const MIN_OPERATOR_WIDTH = 150;
+const MIN_STOP_NAME_WIDTH = 120;
 
 /** The line and the boarding stop, from which the stop list hangs. `onChange` is optional. */
 export function BoardingCard({ boarding: { line, stopIndex }, isConnected, onChange }) {
@@ -19,7 +20,7 @@ export function BoardingCard({ boarding: { line, stopIndex }, isConnected, onCha
     <Card isList>
       <View style={styles.line}>
         <LineBadge mode={line.mode} number={line.number} size="large" />
-        <View style={styles.texts}>
+        <View style={styles.operator}>
           <AppText variant="bodyStrong">{formatName(line.operatorName)}</AppText>
           <AppText variant="caption" color="textMuted">
             {line.headsign
@@ -31,7 +32,7 @@ export function BoardingCard({ boarding: { line, stopIndex }, isConnected, onCha
       <View style={styles.boarding}>
         <LineSegment color={modeColors[line.mode]} marker="filled" isFirst isLast={!isConnected} />
         <View style={styles.stop}>
-          <View accessible style={styles.texts}>
+          <View accessible style={styles.stopName}>
             <AppText variant="caption" color="textMuted">
               {t("destination.boardingAt")}
             </AppText>
@@ -71,5 +72,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingEnd: spacing.md
   },
-  texts: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH }
+  operator: { flexGrow: 1, flexBasis: MIN_OPERATOR_WIDTH },
+  stopName: { flexGrow: 1, flexBasis: MIN_STOP_NAME_WIDTH }
 });

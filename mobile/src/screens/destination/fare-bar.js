@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
   details: { gap: spacing.sm, paddingHorizontal: spacing.xs },
   summary: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md },
   destination: { flexGrow: 1, flexBasis: MIN_NAME_WIDTH },
-  fare: { flexShrink: 1, alignItems: "flex-end" }
+  fare: { flexShrink: 1 }
 });

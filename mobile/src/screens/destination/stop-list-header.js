@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { IconText } from "@/components/icon-text";
+import { StatusPill } from "@/components/status-pill";
 import { modeColors, spacing } from "@/design/tokens";
 import { useFormat } from "@/hooks/use-format";
 import { BoardingCard } from "@/screens/destination/boarding-card";
@@ -18,10 +18,10 @@ function TransferHint({ creditAgorot }) {
   const { t } = useTranslation("ride");
   const { formatPrice } = useFormat();
   const isTransfer = creditAgorot > 0;
-  const text = isTransfer
+  const label = isTransfer
     ? t("destination.transferFares", { price: formatPrice(creditAgorot) })
     : t("destination.transferEnded");
-  return <IconText icon={ArrowLeftRight} color={isTransfer ? "success" : "warning"} text={text} />;
+  return <StatusPill icon={ArrowLeftRight} tone={isTransfer ? "info" : "warning"} label={label} />;
 }
 
 /** Which parts show is decided on the first render, so that no later change moves the rows below. */

@@ -14,14 +14,10 @@ import { RideRoute } from "@/screens/ticket/ride-route";
 
 export function ActiveRideCard({ ride }) {
   const { t } = useTranslation("home");
-  const { formatName, formatTime } = useFormat();
+  const { formatTime } = useFormat();
   const time = formatTime(getValidUntil(ride));
   return (
-    <Touchable
-      aria-label={t("activeRide.label", { stop: formatName(ride.toStopName), time })}
-      onPress={() => router.navigate(`/ticket/${ride.id}`)}
-      style={styles.card}
-    >
+    <Touchable onPress={() => router.navigate(`/ticket/${ride.id}`)} style={styles.card}>
       <PassHeader ride={ride} />
       <View style={styles.body}>
         <RideRoute ride={ride} />

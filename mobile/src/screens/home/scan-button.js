@@ -2,7 +2,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import { router } from "expo-router";
 import ScanQrCode from "lucide-react-native/icons/scan-qr-code";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { IconCircle } from "@/components/icon-circle";
@@ -28,15 +28,15 @@ export function ScanButton() {
         end={GRADIENT_END}
         style={styles.content}
       >
-        <IconCircle icon={ScanQrCode} color={colors.white} size={sizes.iconCircleLarge} />
-        <View style={styles.texts}>
-          <AppText variant="heading" color="white" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {t("scan.title")}
-          </AppText>
-          <AppText variant="caption" color="white" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {t("scan.hint")}
-          </AppText>
-        </View>
+        <IconCircle icon={ScanQrCode} color={colors.white} size={sizes.control} />
+        <AppText
+          variant="heading"
+          color="white"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.label}
+        >
+          {t("scan.title")}
+        </AppText>
       </LinearGradient>
     </Touchable>
   );
@@ -47,9 +47,10 @@ const styles = StyleSheet.create({
   content: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.lg,
+    justifyContent: "center",
+    gap: spacing.md,
     padding: spacing.lg,
     borderRadius: radii.xl
   },
-  texts: { flex: 1 }
+  label: { flexShrink: 1 }
 });

@@ -2,16 +2,15 @@ import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { ErrorBanner } from "@/components/error-banner";
 import { LineBadge } from "@/components/line-badge";
-import { spacing } from "@/design/tokens";
+import { ListRow } from "@/components/list-row";
+import { useFormat } from "@/hooks/use-format";
 import { useActiveRide, useRideEngine, useSyncStatus } from "@/rides/ride-hooks";
 import { openTicket } from "@/screens/ticket/open-ticket";
-import { RideRoute } from "@/screens/ticket/ride-route";
 import { useRideAction } from "@/screens/ticket/use-ride-action";
 
 export function AddCardAction() {
@@ -44,6 +43,7 @@ export function ReconnectAction() {
 
 export function EndRideAction() {
   const { t } = useTranslation();
+  const { formatName, formatTime } = useFormat();
   const engine = useRideEngine();
   const { runAction, errorMessage } = useRideAction();
   const activeRide = useActiveRide();
@@ -53,11 +53,12 @@ export function EndRideAction() {
   if (!ride) return null;
   return (
     <>
-      <Card style={styles.ride}>
-        <View style={styles.route}>
-          <RideRoute ride={ride} />
-        </View>
-        <LineBadge mode={ride.mode} number={ride.lineNumber} />
+      <Card isList>
+        <ListRow
+          leading={<LineBadge mode={ride.mode} number={ride.lineNumber} />}
+          title={formatName(ride.toStopName)}
+          subtitle={`${t("ride:ticket.started")} ${formatTime(ride.startedAt)}`}
+        />
       </Card>
       <ErrorBanner error={errorMessage} />
       <Button
@@ -74,8 +75,3 @@ export function EndRideAction() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  ride: { flexDirection: "row", alignItems: "center", padding: spacing.md },
-  route: { flex: 1 }
-});

@@ -44,14 +44,13 @@ export function Viewfinder({ hasForeignCode }) {
           />
         </Svg>
       </View>
-      <AppText
-        variant={hasForeignCode ? "heading" : "bodyStrong"}
-        color={hasForeignCode ? "warning" : "text"}
-        isCentered
-        style={styles.message}
-      >
-        {hasForeignCode ? t("scan.foreignCode") : t("scan.hint")}
-      </AppText>
+      <View style={styles.messageArea}>
+        <View style={[styles.message, hasForeignCode && styles.warning]}>
+          <AppText variant="bodyStrong" color={hasForeignCode ? "onBright" : "text"} isCentered>
+            {hasForeignCode ? t("scan.foreignCode") : t("scan.hint")}
+          </AppText>
+        </View>
+      </View>
     </View>
   );
 }
@@ -60,5 +59,12 @@ const styles = StyleSheet.create({
   viewfinder: { flex: 1, alignItems: "center", justifyContent: "center", gap: spacing.xl },
   window: { marginTop: spacing.xxl, borderRadius: radii.xl },
   // The fixed minimum keeps the window still when the message changes.
-  message: { minHeight: spacing.xxxl * 2, paddingHorizontal: spacing.xxxl }
+  messageArea: { minHeight: spacing.xxxl * 2, paddingHorizontal: spacing.lg },
+  message: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.xl,
+    backgroundColor: colors.scrim
+  },
+  warning: { backgroundColor: colors.warning }
 });

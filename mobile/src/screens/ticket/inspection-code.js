@@ -45,7 +45,7 @@ function CountdownRing({ color }) {
       <Circle
         animated={false}
         progress={remainingMs / INSPECTION_SLOT_MS}
-        size={sizes.touchTarget}
+        size={sizes.iconCircle}
         thickness={RING_THICKNESS}
         borderWidth={0}
         color={color}
@@ -85,8 +85,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "center",
-    columnGap: spacing.lg,
+    justifyContent: "space-evenly",
     rowGap: spacing.sm
   },
   pad: { overflow: "hidden", borderRadius: radii.lg },

@@ -4,16 +4,20 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { LineBadge } from "@/components/line-badge";
-import { colors, modeColors, spacing, withAlpha } from "@/design/tokens";
+import { colors, modeColors, sizes, spacing, withAlpha } from "@/design/tokens";
 import { useFormat } from "@/hooks/use-format";
 import { useNow } from "@/rides/ride-hooks";
 import { MovingBand } from "@/screens/ticket/moving-band";
 
-const MIN_OPERATOR_WIDTH = 64;
-
 function RunningClock({ format }) {
   return (
-    <AppText variant="title" color="onBright" style={styles.clock}>
+    <AppText
+      aria-hidden
+      variant="title"
+      color="onBright"
+      allowFontScaling={false}
+      style={styles.clock}
+    >
       {format.formatTimeWithSeconds(useNow(SECOND_MS))}
     </AppText>
   );
@@ -28,17 +32,14 @@ export function PassHeader({ ride }) {
   return (
     <View>
       <View style={[styles.header, { backgroundColor: color }]}>
-        <LineBadge mode={ride.mode} number={ride.lineNumber} size="large" style={styles.badge} />
-        <View style={styles.operator}>
-          <AppText variant="label" color="onBright">
-            {format.formatName(ride.operatorName)}
-          </AppText>
-          <AppText aria-hidden variant="caption" color="onBright">
-            {t(`modes.${ride.mode}`)}
-          </AppText>
-        </View>
-        <View style={styles.time}>
+        <View style={styles.row}>
+          <LineBadge mode={ride.mode} number={ride.lineNumber} size="large" style={styles.badge} />
           {isActive && <RunningClock format={format} />}
+        </View>
+        <View style={styles.row}>
+          <AppText variant="label" color="onBright" style={styles.operator}>
+            {t(`modes.${ride.mode}`)} · {format.formatName(ride.operatorName)}
+          </AppText>
           <AppText variant="label" color="onBright">
             {format.formatDateWithYear(ride.startedAt)}
           </AppText>
@@ -51,15 +52,19 @@ export function PassHeader({ ride }) {
 
 const styles = StyleSheet.create({
   header: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm
+  },
+  row: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "center",
-    columnGap: spacing.sm,
-    padding: spacing.md
+    justifyContent: "space-between",
+    columnGap: spacing.sm
   },
-  badge: { backgroundColor: withAlpha(colors.white, 0.55) },
-  operator: { flexGrow: 1, flexBasis: MIN_OPERATOR_WIDTH },
-  time: { alignItems: "flex-end", paddingEnd: spacing.xs },
-  clock: { fontVariant: ["tabular-nums"], marginBottom: -spacing.xs }
+  badge: { minHeight: sizes.iconCircle, backgroundColor: withAlpha(colors.white, 0.55) },
+  operator: { flexShrink: 1 },
+  clock: { fontVariant: ["tabular-nums"] }
 });

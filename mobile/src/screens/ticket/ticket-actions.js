@@ -26,7 +26,6 @@ function CancelButton({ ride, onPress }) {
   return (
     <Button
       label={`${t("ticket.cancel")} · ${formatCountdown(remainingMs)}`}
-      aria-label={t("ticket.cancel")}
       icon={Undo2}
       variant="secondary"
       isCompact

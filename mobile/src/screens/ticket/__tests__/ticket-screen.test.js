@@ -16,7 +16,7 @@ import {
 } from "../../../../../test/mobile/ride-screens.js";
 
 const queryCode = () => screen.queryByLabelText("Inspection code");
-const queryCancelButton = () => screen.queryByRole("button", { name: "Cancel for free" });
+const queryCancelButton = () => screen.queryByRole("button", { name: /^Cancel for free/ });
 const readCode = () => screen.UNSAFE_getByType(QRCode).props.value;
 const getCodeAt = (ride, isoTime) =>
   formatInspectionCode(ride, getInspectionSlot(Date.parse(isoTime)));
@@ -87,7 +87,7 @@ describe("free cancellation", () => {
 
   test("leaves a ticket with no code and nothing to pay", async () => {
     await renderTicket();
-    await pressButton("Cancel for free");
+    await pressButton(/^Cancel for free/);
     await pressButton("Cancel ride");
     await advanceTime(SECOND_MS);
     expect(queryText("Cancelled: nothing to pay")).toBeOnTheScreen();
@@ -96,7 +96,7 @@ describe("free cancellation", () => {
 
   test("confirmed after the deadline is refused, and the ticket stays", async () => {
     await renderTicket({ ageMs: 2 * MINUTE_MS - SECOND_MS });
-    await pressButton("Cancel for free");
+    await pressButton(/^Cancel for free/);
     await advanceTime(2 * SECOND_MS);
     await pressButton("Cancel ride");
     expect(queryText("This ride can no longer be cancelled for free")).toBeOnTheScreen();
