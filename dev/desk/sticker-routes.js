@@ -16,19 +16,32 @@ const querySchema = z.object({
   q: z.string().trim().max(100).optional()
 });
 
-function searchStickers(context, { mode, q: query }) {
-  if (!query) return listStickers(context, { mode, limit: MAX_STICKER_COUNT });
-  const matchesQuery = createSearchMatcher(query);
-  return listStickers(context, { mode })
-    .filter(({ code, lineNumber, stopName, headsign }) => {
-      return code === query || matchesQuery([{ he: lineNumber }, stopName, headsign]);
-    })
-    .slice(0, MAX_STICKER_COUNT);
+/** Returns `searchStickers({ mode, q })`. It reads the whole network once for each manifest. */
+function createStickerSearch(context) {
+  let cache;
+
+  function listAllStickers() {
+    const manifest = JSON.stringify(context.network.getManifest());
+    if (cache?.manifest !== manifest) cache = { manifest, stickers: listStickers(context) };
+    return cache.stickers;
+  }
+
+  return function searchStickers({ mode, q: query }) {
+    if (!query) return listStickers(context, { mode, limit: MAX_STICKER_COUNT });
+    const matchesQuery = createSearchMatcher(query);
+    const isMatch = ({ code, lineNumber, stopName, headsign }) =>
+      code === query || matchesQuery([{ he: lineNumber }, stopName, headsign]);
+    return listAllStickers()
+      .filter((sticker) => (!mode || sticker.mode === mode) && isMatch(sticker))
+      .slice(0, MAX_STICKER_COUNT);
+  };
 }
 
 export function registerStickerRoutes(app, context) {
+  const searchStickers = createStickerSearch(context);
+
   app.get("/stickers", (request, response) => {
-    response.json({ stickers: searchStickers(context, querySchema.parse(request.query)) });
+    response.json({ stickers: searchStickers(querySchema.parse(request.query)) });
   });
 
   app.get("/stickers/:code.svg", async (request, response) => {

@@ -14,6 +14,9 @@ function listDataFileNames(dataDirectory) {
 
 /** Locks `dataDirectory` for this process, and returns { close }. Refuses a real server's data. */
 export function lockDataDirectory(dataDirectory) {
+  if (fs.statSync(dataDirectory, { throwIfNoEntry: false })?.isFile()) {
+    throw new StartupError(`--data must be a directory, and ${dataDirectory} is a file.`);
+  }
   fs.mkdirSync(dataDirectory, { recursive: true });
   const [foreignFileName] = readDevState(dataDirectory) ? [] : listDataFileNames(dataDirectory);
   if (foreignFileName) {

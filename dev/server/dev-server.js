@@ -10,14 +10,8 @@ import { StartupError } from "./errors.js";
 import { startExpo } from "./expo.js";
 import { LOOPBACK_HOST, startHttpServer } from "./http-server.js";
 import { prepareData } from "./prepare-data.js";
+import { waitForShutdownSignal } from "./shutdown.js";
 import { startStack } from "./stack.js";
-
-// The listeners stay, because Ctrl-C arrives twice: from the terminal, and forwarded by npm.
-function waitForShutdownSignal() {
-  return new Promise((resolve) => {
-    for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, resolve);
-  });
-}
 
 /** Runs the backend, the fakes, the desk and the bundler until a shutdown signal arrives. */
 export async function runDevServer({ apiPort, hasApp, hasLan, ...dataOptions }) {

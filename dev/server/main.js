@@ -5,6 +5,7 @@ import { runDevServer } from "./dev-server.js";
 import { createDataOption } from "./dev-state.js";
 import { StartupError } from "./errors.js";
 import { parseExistingFile, parsePort, parseTimestamp } from "./option-parsers.js";
+import { terminateOnParentExit } from "./shutdown.js";
 
 const options = program
   .name("npm run dev --")
@@ -24,6 +25,8 @@ const options = program
   .showHelpAfterError("(npm run dev -- --help lists the options)")
   .parse()
   .opts();
+
+if (process.env.npm_lifecycle_event === "dev") terminateOnParentExit();
 
 try {
   await runDevServer({

@@ -24,7 +24,8 @@ function parseJson(filePath, text) {
     return JSON.parse(text);
   } catch (error) {
     const formatLine = (_match, index) => `line ${text.slice(0, Number(index)).split("\n").length}`;
-    throw new OfficeError(`${filePath}: ${error.message.replace(/position (\d+).*/, formatLine)}`);
+    const cause = error.message.replace(/\s+/g, " ").replace(/position (\d+).*/, formatLine);
+    throw new OfficeError(`${filePath}: ${cause}`);
   }
 }
 

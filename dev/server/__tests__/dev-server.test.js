@@ -1,10 +1,17 @@
 import assert from "node:assert/strict";
+import { spawn } from "node:child_process";
+import { once } from "node:events";
 import fs from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 
 import { findFreePortRange, startDevProcess } from "../../../test/support/dev-process.js";
-import { createTemporaryDirectory, runScript } from "../../../test/support/run-script.js";
+import {
+  createTemporaryDirectory,
+  getProjectPath,
+  runScript
+} from "../../../test/support/run-script.js";
+import { waitUntilHealthy } from "../../../test/support/server-process.js";
 import { createSampleFeed } from "../../network/sample-feed.js";
 import { createZip } from "../../network/sample-network.js";
 import { SAMPLE_SIGN_UP } from "../../seed/test-riders.js";
@@ -99,4 +106,18 @@ test("names a port that is in use", async (t) => {
   const { exitCode, stderr } = await runUntilExit(createTemporaryDirectory(t), "--port", port);
   assert.equal(exitCode, 1);
   assert.ok(stderr.startsWith(`error: Port ${port + 1} is in use`), stderr);
+});
+
+test("SIGTERM to npm stops the server", async (t) => {
+  const port = await findFreePortRange();
+  const url = `http://127.0.0.1:${port}`;
+  const flags = ["--no-app", "--port", port, "--data", createTemporaryDirectory(t)];
+  const npm = spawn("npm", ["run", "--no-update-notifier", "dev", "--", ...flags], {
+    cwd: getProjectPath(".")
+  });
+  await waitUntilHealthy(url, npm);
+  npm.kill("SIGTERM");
+  // The server shares npm's stdout, so "close" follows the exit of both.
+  await once(npm, "close", { signal: AbortSignal.timeout(60_000) });
+  await assert.rejects(fetch(`${url}/health`));
 });
