@@ -53,7 +53,7 @@ CREATE INDEX periods_by_settlement_due ON periods (settlementDueAt)
 
 -- Amounts are positive, also for refunds. docs/billing.md describes each status.
 CREATE TABLE charges (
-  id TEXT PRIMARY KEY,
+  id INTEGER PRIMARY KEY,
   userId TEXT NOT NULL REFERENCES users (id),
   periodId TEXT NOT NULL REFERENCES periods (id),
   sequenceNumber INTEGER NOT NULL,
@@ -61,7 +61,7 @@ CREATE TABLE charges (
   amountAgorot INTEGER NOT NULL CHECK (amountAgorot > 0),
   kind TEXT NOT NULL CHECK (kind IN ('daily', 'settlement', 'adjustment', 'refund')),
   dailyDate TEXT,
-  refundedChargeId TEXT REFERENCES charges (id),
+  refundedChargeId INTEGER REFERENCES charges (id),
   status TEXT NOT NULL DEFAULT 'queued'
     CHECK (status IN ('queued', 'sent', 'succeeded', 'failed', 'voided', 'review')),
   transactionId TEXT,
@@ -91,7 +91,7 @@ END;
 
 -- One row a gateway request, committed before the request is sent. `outcome` is NULL until known.
 CREATE TABLE charge_attempts (
-  chargeId TEXT NOT NULL REFERENCES charges (id),
+  chargeId INTEGER NOT NULL REFERENCES charges (id),
   sequenceNumber INTEGER NOT NULL,
   paymentMethodId TEXT NOT NULL REFERENCES cards (id),
   sentAt INTEGER NOT NULL,

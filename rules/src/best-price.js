@@ -45,6 +45,11 @@ function coversAnyRide(offer, chains) {
   return chains.some(({ rides }) => rides.some((ride) => isRideCovered(ride, offer)));
 }
 
+function listMultiDayLengths(offers) {
+  const lengths = offers.map(({ days }) => days).sort((left, right) => right - left);
+  return lengths.filter((days, index) => days > 1 && days !== lengths[index - 1]);
+}
+
 function findBestPass(rides, { tariffs, utcOffsets }) {
   if (rides.length === 0) return null;
   const days = groupRidesByDay(rides, utcOffsets);
@@ -54,19 +59,22 @@ function findBestPass(rides, { tariffs, utcOffsets }) {
   function createCandidate(offer, startsOn, endEpochDay) {
     candidateCount += 1;
     const lastDayIndex = days.findLastIndex(({ epochDay }) => epochDay < endEpochDay);
-    return { id: candidateCount, offer, startsOn, lastDayIndex };
+    const lastTariff = getTariffOnDate(tariffs, days[lastDayIndex].date);
+    const isOnSaleLater = lastTariff.startsOn <= startsOn;
+    return { id: candidateCount, offer, startsOn, lastDayIndex, isOnSaleLater };
   }
 
   const periodStart = getPeriodDates(days[0].date).start;
   const monthlyCandidates = getOffers(periodStart)
     .filter(isMonthly)
     .map((offer) => createCandidate(offer, periodStart, Infinity));
-  const travelDays = days.map(({ date, epochDay, chains }) => ({
-    chains,
-    candidates: getOffers(date)
-      .filter((offer) => !isMonthly(offer) && coversAnyRide(offer, chains))
-      .map((offer) => createCandidate(offer, date, epochDay + offer.days))
-  }));
+  const travelDays = days.map(({ date, epochDay, chains }) => {
+    const offers = getOffers(date).filter(
+      (offer) => !isMonthly(offer) && coversAnyRide(offer, chains)
+    );
+    const candidates = offers.map((offer) => createCandidate(offer, date, epochDay + offer.days));
+    return { chains, candidates, multiDayLengths: listMultiDayLengths(offers) };
+  });
 
   const plan = findCheapestPlan(travelDays, monthlyCandidates);
   if (!plan) return null;

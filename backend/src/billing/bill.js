@@ -5,8 +5,9 @@ import { listBillableRides } from "./period-store.js";
 
 /** Returns { payPerRideAgorot, optimalAgorot, bestPass }, with waivers taken off `optimalAgorot`. */
 export function calculateBill(context, period, rides = listBillableRides(context, period)) {
-  const price = calculateBestPrice(rides, context.getPricing());
-  return { ...price, optimalAgorot: Math.max(0, price.optimalAgorot - period.waivedAgorot) };
+  const bill = calculateBestPrice(rides, context.getPricing());
+  bill.optimalAgorot = Math.max(0, bill.optimalAgorot - period.waivedAgorot);
+  return bill;
 }
 
 /** Returns the ride among `rides` that its rider can still cancel for free, or undefined. */

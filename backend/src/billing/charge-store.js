@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 export function findCharge({ database }, chargeId) {
   return database.get("SELECT * FROM charges WHERE id = ?", chargeId);
 }
@@ -32,21 +30,15 @@ export function listPeriodChargeDetails({ database }, periodId) {
  * Inserts a charge of `period` that is due now. `fields` is { kind, amountAgorot, paymentMethodId },
  * with `dailyDate` for a daily charge and `refundedChargeId` for a refund.
  */
-export function queueCharge({ database, clock }, period, fields) {
+export function queueCharge({ database, clock }, { id: periodId, userId }, fields) {
+  const { kind, amountAgorot, paymentMethodId, dailyDate = null, refundedChargeId = null } = fields;
+  const now = clock.now();
   database.run(
-    `INSERT INTO charges (id, userId, periodId, sequenceNumber, paymentMethodId, amountAgorot, kind,
+    `INSERT INTO charges (userId, periodId, sequenceNumber, paymentMethodId, amountAgorot, kind,
        dailyDate, refundedChargeId, dueAt, createdAt)
-     VALUES (:id, :userId, :periodId, (SELECT count(*) + 1 FROM charges WHERE periodId = :periodId),
+     VALUES (:userId, :periodId, (SELECT count(*) + 1 FROM charges WHERE periodId = :periodId),
        :paymentMethodId, :amountAgorot, :kind, :dailyDate, :refundedChargeId, :now, :now)`,
-    {
-      id: randomUUID(),
-      userId: period.userId,
-      periodId: period.id,
-      now: clock.now(),
-      dailyDate: null,
-      refundedChargeId: null,
-      ...fields
-    }
+    { userId, periodId, paymentMethodId, amountAgorot, kind, dailyDate, refundedChargeId, now }
   );
 }
 

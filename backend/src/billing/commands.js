@@ -15,7 +15,7 @@ import { findCharge, listFailedCharges } from "./charge-store.js";
 import { getIdempotencyKey } from "./collection.js";
 
 function getCharge(context, chargeId) {
-  const charge = findCharge(context, chargeId.trim().toLowerCase());
+  const charge = findCharge(context, chargeId);
   if (!charge) throw new OfficeError(`No charge has the id ${chargeId}.`);
   return charge;
 }

@@ -82,15 +82,42 @@ export function listScheduledSettlements({ database }, limit) {
   );
 }
 
+function parseRideValues([
+  id,
+  state,
+  startedAt,
+  mode,
+  distanceKm,
+  discountPercent,
+  priceAgorot,
+  fareAgorot,
+  transferCreditAgorot,
+  inspectedDistanceKm
+]) {
+  return {
+    id,
+    state,
+    startedAt,
+    mode,
+    distanceKm,
+    discountPercent,
+    priceAgorot,
+    fareAgorot,
+    transferCreditAgorot,
+    inspectedDistanceKm
+  };
+}
+
 /** Returns the rides of `period` that are not cancelled, with only the columns that billing reads. */
 export function listBillableRides({ database }, { userId, opensAt, closesAt }) {
-  return database.all(
-    `SELECT id, state, startedAt, mode, distanceKm, discountPercent, priceAgorot, fareAgorot,
-       transferCreditAgorot, inspectedDistanceKm
-     FROM rides WHERE userId = ? AND startedAt >= ? AND startedAt < ? AND state <> 'cancelled'
-     ORDER BY startedAt`,
+  // One JSON value is about twice as fast to read as a row object for each ride.
+  const { ridesJson } = database.get(
+    `SELECT json_group_array(json_array(id, state, startedAt, mode, distanceKm, discountPercent,
+       priceAgorot, fareAgorot, transferCreditAgorot, inspectedDistanceKm)) AS ridesJson
+     FROM rides WHERE userId = ? AND startedAt >= ? AND startedAt < ? AND state <> 'cancelled'`,
     userId,
     opensAt,
     closesAt
   );
+  return JSON.parse(ridesJson).map(parseRideValues);
 }

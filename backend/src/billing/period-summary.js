@@ -15,7 +15,7 @@ const API_STATE_BY_STATUS = {
 function serializeCharge(charge) {
   const state = API_STATE_BY_STATUS[charge.status];
   return {
-    id: charge.id,
+    id: String(charge.id),
     userId: charge.userId,
     periodId: charge.periodId,
     paymentMethodId: charge.paymentMethodId,

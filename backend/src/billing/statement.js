@@ -1,12 +1,13 @@
-import { isolateLeftToRight, LANGUAGES } from "@kavli/rules/languages";
+import { isolateLeftToRight } from "@kavli/rules/languages";
 import { formatAgorot } from "@kavli/rules/money";
 import { getPassName } from "@kavli/rules/pass-names";
 
+import { findUser } from "../account/user-store.js";
 import { queueMail } from "../notices/mail-queue.js";
 import { createNotice } from "../notices/notices.js";
 import { STATEMENT_TEXTS } from "./statement-texts.js";
 
-const formatDate = (date) => date.split("-").reverse().join(".");
+const formatDate = (date) => `${date.slice(8)}.${date.slice(5, 7)}.${date.slice(0, 4)}`;
 const formatAmountLine = (label, agorot) => `${label}: ${isolateLeftToRight(formatAgorot(agorot))}`;
 
 function listPassLines({ bestPass, payPerRideAgorot }, language) {
@@ -34,33 +35,40 @@ function listTotalLines({ payPerRideAgorot, optimalAgorot, chargedAgorot }, text
   );
 }
 
+const formatDateRange = ({ start, end }) =>
+  isolateLeftToRight(`${formatDate(start)} – ${formatDate(end)}`);
+
+function formatStatement(period, statement, language) {
+  const texts = STATEMENT_TEXTS[language];
+  return [
+    `${texts.period}: ${formatDateRange(period)}`,
+    `${texts.rideCount}: ${statement.rideCount}`,
+    formatAmountLine(texts.payPerRide, statement.payPerRideAgorot),
+    "",
+    ...listPassLines(statement, language),
+    ...(period.waivedAgorot > 0 ? [formatAmountLine(texts.waived, period.waivedAgorot)] : []),
+    ...listTotalLines(statement, texts),
+    "",
+    texts.footer
+  ].join("\n");
+}
+
 /**
- * Queues the statement of `period` as a mail, and its totals as a notice. `statement` is the result
+ * Queues the statement of `period` as a mail, and its total as a notice. `statement` is the result
  * of `calculateBill` with { rideCount, chargedAgorot, isRevision }.
  */
-export function sendStatement(context, { id, userId, start, end, waivedAgorot }, statement) {
-  const dateRange = isolateLeftToRight(`${formatDate(start)} – ${formatDate(end)}`);
+export function sendStatement(context, period, statement) {
+  const { id, userId } = period;
+  const dateRange = formatDateRange(period);
   const title = {};
   const body = {};
-  const text = {};
-  for (const language of LANGUAGES) {
-    const texts = STATEMENT_TEXTS[language];
-    const periodLine = `${texts.period}: ${dateRange}`;
-    const totalLines = listTotalLines(statement, texts);
+  for (const [language, texts] of Object.entries(STATEMENT_TEXTS)) {
     title[language] = statement.isRevision ? texts.revisedTitle : texts.title;
-    body[language] = [periodLine, ...totalLines].join("\n");
-    text[language] = [
-      periodLine,
-      `${texts.rideCount}: ${statement.rideCount}`,
-      formatAmountLine(texts.payPerRide, statement.payPerRideAgorot),
-      "",
-      ...listPassLines(statement, language),
-      ...(waivedAgorot > 0 ? [formatAmountLine(texts.waived, waivedAgorot)] : []),
-      ...totalLines,
-      "",
-      texts.footer
-    ].join("\n");
+    body[language] = `${formatAmountLine(texts.total, statement.optimalAgorot)} (${dateRange})`;
   }
   createNotice(context, { userId, kind: "billing", title, body, link: `/periods/${id}` });
+
+  const { language } = findUser(context, userId);
+  const text = { [language]: formatStatement(period, statement, language) };
   queueMail(context, { userId, kind: "billing", subject: title, text });
 }
