@@ -8,7 +8,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/empty-state";
-import { IconButton } from "@/components/icon-button";
 import { Screen } from "@/components/screen";
 import { spacing } from "@/design/tokens";
 import { EndpointField } from "@/screens/plan/endpoint-field";
@@ -35,28 +34,14 @@ export function PlanScreen() {
         label={t("origin")}
         icon={CircleDot}
         hint={hasPositionHint && t(`position.${positionStatus}`)}
-        trailing={
-          <IconButton
-            icon={LocateFixed}
-            label={t("position.use")}
-            onPress={selectCurrentPosition}
-            style={styles.fieldButton}
-          />
-        }
+        action={{ icon: LocateFixed, label: t("position.use"), onPress: selectCurrentPosition }}
       />
       <EndpointField
         field={destination}
         label={t("destination")}
         icon={MapPin}
         error={areEndpointsEqual && t("sameEndpoints")}
-        trailing={
-          <IconButton
-            icon={ArrowUpDown}
-            label={t("swap")}
-            onPress={swapEndpoints}
-            style={styles.fieldButton}
-          />
-        }
+        action={{ icon: ArrowUpDown, label: t("swap"), onPress: swapEndpoints }}
       />
       <TimeFields value={time} onChange={setTime} />
       {hasEndpoints && !areEndpointsEqual && (
@@ -70,6 +55,5 @@ export function PlanScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md },
-  fieldButton: { marginEnd: -spacing.md, borderWidth: 0, backgroundColor: "transparent" }
+  content: { gap: spacing.md }
 });
