@@ -11,8 +11,6 @@ import { createManualClock } from "../../dev/server/manual-clock.js";
 import { runOffice } from "../../dev/server/run-office.js";
 import { startStack } from "../../dev/server/stack.js";
 
-export { createManualClock };
-
 /** Sunday, 10:00 in Israel. */
 export const DEFAULT_TEST_TIME = "2027-01-10T08:00:00Z";
 
