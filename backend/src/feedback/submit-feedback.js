@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, SECOND_MS } from "@kavli/rules/time";
 
 import { ApiError } from "../core/errors.js";
 import { markRideDisputed } from "../rides/ride-disputes.js";
-import { requireOwnRide } from "../trips/own-ride.js";
+import { requireOwnRide } from "../rides/own-ride.js";
 import { DISPUTE_LOCKED, DISPUTE_OPEN, FEEDBACK_LIMIT_REACHED } from "./errors.js";
 import { insertFeedback, listUserFeedback } from "./feedback-store.js";
 

@@ -4,23 +4,16 @@ import { deriveInspectionSeed } from "@kavli/rules/inspection-code";
 import { hasValidSignature } from "@kavli/rules/ride-events";
 import { MINUTE_MS } from "@kavli/rules/time";
 
-import { ApiError, NOT_FOUND } from "../core/errors.js";
 import { createRideError } from "./errors.js";
 import { getNextEventTimestamp, listRideEvents } from "./event-store.js";
 import { enforceLateCancellationQuota } from "./late-cancellations.js";
+import { findOwnRide } from "./own-ride.js";
 import { appendRideEvent } from "./ride-projection.js";
-import { findLatestRideTiming, findRide } from "./ride-store.js";
+import { findLatestRideTiming } from "./ride-store.js";
 import { findDevice } from "./rider-store.js";
 
 const CLOCK_TOLERANCE_MS = MINUTE_MS;
 const MAX_EVENTS_PER_RIDE = 100;
-
-/** Returns the rider's ride `rideId`, or null. Throws a 404 if another rider owns that id. */
-export function findOwnRide(context, userId, rideId) {
-  const ride = findRide(context, rideId);
-  if (ride && ride.userId !== userId) throw new ApiError(NOT_FOUND);
-  return ride;
-}
 
 /** Returns `claimedAt`, unless it is in the future or before `device` existed. */
 export function clampTimestamp({ clock }, device, claimedAt) {

@@ -9,10 +9,11 @@ import { serializeRide } from "@kavli/rules/ride-json";
 import { applyAutoClose } from "@kavli/rules/ride-lifecycle";
 
 import { serializeApiError } from "../core/error-handler.js";
-import { ApiError, NOT_FOUND } from "../core/errors.js";
+import { ApiError } from "../core/errors.js";
 import { parseRequest } from "../core/request.js";
 import { admitLiveEvent, admitOfflineEvent } from "./admission.js";
-import { findOwnRide, handleRideEvent } from "./event-handler.js";
+import { handleRideEvent } from "./event-handler.js";
+import { requireOwnRide } from "./own-ride.js";
 import { getStanding } from "./standing.js";
 
 function getUpdateEventType({ state }) {
@@ -26,9 +27,7 @@ export function registerRideRoutes({ app, context, requireRider }) {
   const presentRide = (ride) => ride && serializeRide(applyAutoClose(ride, clock.now()));
 
   function getRequestedRide({ rider, params }) {
-    const ride = findOwnRide(context, rider.userId, params.id.toLowerCase());
-    if (!ride) throw new ApiError(NOT_FOUND);
-    return ride;
+    return requireOwnRide(context, rider.userId, params.id.toLowerCase());
   }
 
   function commitEvent(rider, event, admitEvent) {

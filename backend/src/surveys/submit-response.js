@@ -4,7 +4,7 @@ import * as z from "zod";
 
 import { ApiError, NOT_FOUND } from "../core/errors.js";
 import { parseRequest } from "../core/request.js";
-import { requireOwnRide } from "../trips/own-ride.js";
+import { requireOwnRide } from "../rides/own-ride.js";
 import { SURVEY_ALREADY_ANSWERED, SURVEY_CLOSED } from "./errors.js";
 import { findSurvey, hasSurveyResponse, insertSurveyResponse } from "./survey-store.js";
 
