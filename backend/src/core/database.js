@@ -38,6 +38,8 @@ export function openDatabase(dataDirectory) {
   connection.pragma("foreign_keys = ON");
   // Overwrites deleted content, so that a deleted account leaves nothing in free pages.
   connection.pragma("secure_delete = ON");
+  // Savepoint journals would otherwise spill riders' data into temporary files.
+  connection.pragma("temp_store = MEMORY");
   applyMigrations(connection);
   const database = wrapConnection(connection);
   return { ...database, enqueueTransaction: createGroupCommit(database) };
