@@ -14,3 +14,8 @@ input:not([type="checkbox"]):focus,
 textarea:focus {
   outline: none;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role="switch"]) {
+  background-color: white !important;
+}

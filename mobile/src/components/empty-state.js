@@ -2,12 +2,13 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
+import { CenteredState } from "@/components/centered-state";
 import { IconCircle } from "@/components/icon-circle";
 import { sizes, spacing, toneColors } from "@/design/tokens";
 
 export function EmptyState({ icon, tone = "info", title, message, actionLabel, onAction }) {
   return (
-    <View style={styles.container}>
+    <CenteredState>
       {icon && <IconCircle icon={icon} color={toneColors[tone]} size={sizes.iconCircleLarge} />}
       <View style={styles.texts}>
         <AppText role="heading" variant="heading" isCentered>
@@ -22,19 +23,11 @@ export function EmptyState({ icon, tone = "info", title, message, actionLabel, o
       {Boolean(actionLabel) && (
         <Button label={actionLabel} variant="secondary" onPress={onAction} style={styles.action} />
       )}
-    </View>
+    </CenteredState>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: spacing.lg,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xxl
-  },
   texts: { alignSelf: "stretch", gap: spacing.xs },
   action: { minWidth: "60%" }
 });

@@ -1,10 +1,11 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator } from "react-native";
 import { Bar } from "react-native-progress";
 
 import { AppText } from "@/components/app-text";
-import { colors, spacing } from "@/design/tokens";
+import { CenteredState } from "@/components/centered-state";
+import { colors } from "@/design/tokens";
 import { REQUEST_TIMEOUT_MS } from "@/services/create-api-client";
 
 const SLOW_THRESHOLD_MS = 3000;
@@ -22,7 +23,7 @@ export function LoadingState() {
   }, []);
 
   return (
-    <View style={styles.container}>
+    <CenteredState>
       <ActivityIndicator aria-label={t("status.loading")} size="large" color={colors.accent} />
       {elapsedMs >= SLOW_THRESHOLD_MS && (
         <>
@@ -39,16 +40,6 @@ export function LoadingState() {
           />
         </>
       )}
-    </View>
+    </CenteredState>
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: spacing.lg,
-    padding: spacing.xxl
-  }
-});

@@ -7,7 +7,8 @@ import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-cont
 import { AppText } from "@/components/app-text";
 import { IconButton } from "@/components/icon-button";
 import { IconCircle } from "@/components/icon-circle";
-import { colors, durations, radii, sizes, spacing, toneColors } from "@/design/tokens";
+import { SheetSurface } from "@/components/sheet-surface";
+import { colors, durations, sizes, spacing, toneColors } from "@/design/tokens";
 import { useBottomClearance } from "@/hooks/use-bottom-clearance";
 import { useReducedMotion } from "@/hooks/use-reduced-motion";
 
@@ -30,6 +31,15 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomClearance();
   const durationMs = useReducedMotion() ? REDUCED_MOTION_DURATION_MS : durations.medium;
+  const header = (
+    <View style={styles.header}>
+      {icon && <IconCircle icon={icon} color={toneColors[tone]} size={sizes.touchTarget} />}
+      <AppText role="heading" variant="heading" style={styles.title}>
+        {title}
+      </AppText>
+      <IconButton icon={X} label={t("actions.close")} onPress={onClose} />
+    </View>
+  );
   return (
     <ReactNativeModal
       aria-label={title}
@@ -48,26 +58,21 @@ export function Sheet({
       navigationBarTranslucent
       style={[styles.modal, { paddingTop: insets.top + spacing.xl }]}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.sheet} onAccessibilityEscape={onClose}>
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom }]}
-        >
-          <View style={styles.header}>
-            {icon && <IconCircle icon={icon} color={toneColors[tone]} size={sizes.touchTarget} />}
-            <AppText role="heading" variant="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon={X} label={t("actions.close")} onPress={onClose} />
-          </View>
-          {Boolean(message) && (
-            <AppText color="textSoft" style={styles.message}>
-              {message}
-            </AppText>
-          )}
-          {children}
-        </ScrollView>
+      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+        <SheetSurface header={header} onClose={onClose}>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom }]}
+          >
+            {Boolean(message) && (
+              <AppText color="textSoft" style={styles.message}>
+                {message}
+              </AppText>
+            )}
+            {children}
+          </ScrollView>
+        </SheetSurface>
       </KeyboardAvoidingView>
     </ReactNativeModal>
   );
@@ -75,13 +80,8 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   modal: { justifyContent: "flex-end", margin: 0 },
-  sheet: {
-    flexShrink: 1,
-    borderTopStartRadius: radii.xl,
-    borderTopEndRadius: radii.xl,
-    backgroundColor: colors.surfaceSolid
-  },
-  content: { gap: spacing.md, padding: spacing.xl },
+  keyboardArea: { flexShrink: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
   header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   title: { flex: 1 },
   message: { marginBottom: spacing.sm }

@@ -1,10 +1,14 @@
 import { BlurView } from "expo-blur";
+import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Touchable } from "@/components/touchable";
 import { colors, radii, shadows, sizes, spacing, withAlpha } from "@/design/tokens";
 import { useBottomClearance } from "@/hooks/use-bottom-clearance";
+
+const FADE_COLORS = [withAlpha(colors.background, 0), withAlpha(colors.background, 0.92)];
+const FADE_LOCATIONS = [0, 0.6];
 
 function Tab({ options, isSelected, onPress }) {
   const colorName = isSelected ? "accent" : "textMuted";
@@ -26,6 +30,7 @@ function Tab({ options, isSelected, onPress }) {
 /** The floating tab bar. It takes the props that the Tabs navigator passes to `tabBar`. */
 export function TabBar({ state, descriptors, navigation }) {
   const bottom = useBottomClearance();
+  const fadeHeight = useBottomClearance({ isTab: true });
 
   function selectTab(route) {
     const event = navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
@@ -33,24 +38,33 @@ export function TabBar({ state, descriptors, navigation }) {
   }
 
   return (
-    <View style={[styles.container, { bottom }]}>
-      <BlurView role="tablist" tint="dark" intensity={40} style={styles.blur}>
-        <View style={styles.tabs}>
-          {state.routes.map((route, index) => (
-            <Tab
-              key={route.key}
-              options={descriptors[route.key].options}
-              isSelected={index === state.index}
-              onPress={() => selectTab(route)}
-            />
-          ))}
-        </View>
-      </BlurView>
-    </View>
+    <>
+      <LinearGradient
+        colors={FADE_COLORS}
+        locations={FADE_LOCATIONS}
+        style={[styles.fade, { height: fadeHeight }]}
+      />
+      <View style={[styles.container, { bottom }]}>
+        <BlurView role="tablist" tint="dark" intensity={40} style={styles.blur}>
+          <View style={styles.tabs}>
+            {state.routes.map((route, index) => (
+              <Tab
+                key={route.key}
+                options={descriptors[route.key].options}
+                isSelected={index === state.index}
+                onPress={() => selectTab(route)}
+              />
+            ))}
+          </View>
+        </BlurView>
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  // Separates the bar from the cards that scroll under it.
+  fade: { position: "absolute", start: 0, end: 0, bottom: 0, pointerEvents: "none" },
   container: {
     position: "absolute",
     start: spacing.lg,

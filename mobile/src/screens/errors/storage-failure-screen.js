@@ -1,10 +1,8 @@
 import HardDrive from "lucide-react-native/icons/hard-drive";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/button";
-import { EmptyState } from "@/components/empty-state";
-import { Screen } from "@/components/screen";
 import { useDevice } from "@/device/device-context";
+import { FailureScreen } from "@/screens/errors/failure-screen";
 import { loadLanguage } from "@/state/language-store";
 import { loadSession, resetSession } from "@/state/session-store";
 
@@ -18,20 +16,14 @@ export function StorageFailureScreen() {
     await loadSession(secureStore);
   }
 
-  const footer = (
-    <>
-      <Button label={t("actions.retry")} onPress={retryLoad} />
-      <Button label={t("storageFailure.signIn")} variant="ghost" onPress={resetSession} />
-    </>
-  );
   return (
-    <Screen hasBack={false} footer={footer}>
-      <EmptyState
-        icon={HardDrive}
-        tone="warning"
-        title={t("storageFailure.title")}
-        message={t("storageFailure.message")}
-      />
-    </Screen>
+    <FailureScreen
+      icon={HardDrive}
+      title={t("storageFailure.title")}
+      message={t("storageFailure.message")}
+      actionLabel={t("storageFailure.signIn")}
+      onAction={resetSession}
+      onRetry={retryLoad}
+    />
   );
 }
