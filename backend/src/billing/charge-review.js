@@ -7,7 +7,7 @@ import { calculateBill, sumIssuedAgorot } from "./bill.js";
 import { recordSuccess, recordUnprocessed } from "./charge-outcomes.js";
 import { listPeriodCharges, listUnconfirmedCharges } from "./charge-store.js";
 import { voidCharge } from "./charge-voiding.js";
-import { MIN_LOOKUP_DELAY_MS } from "./collection.js";
+import { MIN_LOOKUP_DELAY_MS } from "./gateway-policy.js";
 import { findPeriod } from "./period-store.js";
 import { waiveAmount } from "./waiver.js";
 

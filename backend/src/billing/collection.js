@@ -2,10 +2,6 @@
  * Sends charges and refunds to the gateway, exactly once. An attempt is committed before its request
  * is sent. Until its result is recorded, the charge is only ever looked up, never sent again.
  */
-import { hash } from "node:crypto";
-
-import { HOUR_MS, MINUTE_MS } from "@kavli/rules/time";
-
 import { notifyCardRequired } from "../cards/card-notices.js";
 import { findDefaultCard } from "../cards/card-store.js";
 import { GatewayError } from "../outside/gateway.js";
@@ -13,22 +9,8 @@ import { countAttempts, insertAttempt, listRecordedTransactionIds } from "./atte
 import { recordMissingCard, recordTransactions } from "./charge-outcomes.js";
 import { findCharge, findSentRefund, postponeCharge, saveCharge } from "./charge-store.js";
 import { voidChargesNoLongerOwed } from "./charge-voiding.js";
+import { getIdempotencyKey, getLookupTimestamp, MIN_LOOKUP_DELAY_MS } from "./gateway-policy.js";
 import { refreshPeriodState } from "./settlement.js";
-
-/** Twice the gateway's processing timeout: a request with no transaction by then never gets one. */
-export const MIN_LOOKUP_DELAY_MS = 2 * MINUTE_MS;
-const MAX_LOOKUP_DELAY_MS = HOUR_MS;
-const KEY_LENGTH = 25;
-
-// The key is not random, so a charge reissued after a restore from backup gets the same one.
-export function getIdempotencyKey({ periodId, sequenceNumber }) {
-  return hash("sha256", `${periodId}/${sequenceNumber}`).slice(0, KEY_LENGTH);
-}
-
-/** The delay equals the time already spent without a result, which is an exponential backoff. */
-function getLookupTimestamp(unconfirmedFrom, now) {
-  return now + Math.min(Math.max(now - unconfirmedFrom, MIN_LOOKUP_DELAY_MS), MAX_LOOKUP_DELAY_MS);
-}
 
 function startAttempt(context, charge) {
   const now = context.clock.now();

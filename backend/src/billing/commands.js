@@ -12,7 +12,7 @@ import {
   writeOffCharge
 } from "./charge-review.js";
 import { findCharge, listFailedCharges } from "./charge-store.js";
-import { getIdempotencyKey } from "./collection.js";
+import { getIdempotencyKey } from "./gateway-policy.js";
 
 function getCharge(context, chargeId) {
   const charge = findCharge(context, chargeId);

@@ -11,9 +11,10 @@ import {
 import { createRowJob } from "./row-job.js";
 import { settlePeriod } from "./settlement.js";
 
-const MAX_CONCURRENT_GATEWAY_CALLS = 64;
-// Periods processed together share one commit, and block the event loop until it ends.
-const PERIODS_PER_COMMIT = 24;
+const MAX_CONCURRENT_GATEWAY_CALLS = 32;
+// Periods processed together share one commit and one event loop iteration. That iteration must be
+// short, because Node accepts only one new connection in each.
+const PERIODS_PER_COMMIT = 8;
 
 function createPeriodJob({ name, dueColumn, listScheduled, processPeriod }) {
   return createRowJob({

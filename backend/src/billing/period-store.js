@@ -82,29 +82,18 @@ export function listScheduledSettlements({ database }, limit) {
   );
 }
 
-function parseRideValues([
-  id,
-  state,
-  startedAt,
-  mode,
-  distanceKm,
-  discountPercent,
-  priceAgorot,
-  fareAgorot,
-  transferCreditAgorot,
-  inspectedDistanceKm
-]) {
+function parseRideValues(values) {
   return {
-    id,
-    state,
-    startedAt,
-    mode,
-    distanceKm,
-    discountPercent,
-    priceAgorot,
-    fareAgorot,
-    transferCreditAgorot,
-    inspectedDistanceKm
+    id: values[0],
+    state: values[1],
+    startedAt: values[2],
+    mode: values[3],
+    distanceKm: values[4],
+    discountPercent: values[5],
+    priceAgorot: values[6],
+    fareAgorot: values[7],
+    transferCreditAgorot: values[8],
+    inspectedDistanceKm: values[9]
   };
 }
 
