@@ -9,23 +9,33 @@ export const MAX_PENDING_PLANS = 32;
 const FEED_TIMEOUT_MS = 800;
 const MAX_REPLAN_COUNT = 4;
 
-/** Returns { stop, timestamp } for each boarding and alighting in `journeys`. */
-function listStopEvents(journeys) {
-  return journeys
-    .flatMap((journey) => journey.legs)
-    .filter((leg) => leg.mode !== "walk")
-    .flatMap((leg) => [
-      { stop: leg.from, timestamp: leg.departureAt },
-      { stop: leg.to, timestamp: leg.arrivalAt }
-    ]);
+function listRideLegs(journeys) {
+  return journeys.flatMap((journey) => journey.legs).filter((leg) => leg.mode !== "walk");
 }
 
 /** Returns the codes of the stops where `journeys` board or alight within the feed's range. */
 function listMonitoredStopCodes(journeys, now) {
-  const stopCodes = listStopEvents(journeys)
-    .filter(({ stop, timestamp }) => stop.code && Math.abs(timestamp - now) <= PREVIEW_INTERVAL_MS)
-    .map(({ stop }) => stop.code);
+  const stopCodes = listRideLegs(journeys)
+    .flatMap((leg) => [
+      { code: leg.from.code, timestamp: leg.departureAt },
+      { code: leg.to.code, timestamp: leg.arrivalAt }
+    ])
+    .filter(({ code, timestamp }) => code && Math.abs(timestamp - now) <= PREVIEW_INTERVAL_MS)
+    .map(({ code }) => code);
   return [...new Set(stopCodes)];
+}
+
+/**
+ * Returns the corridors that limit a replan to lines parallel to `timetableLegs`. Returns null, for
+ * the whole network, if one of their lines has a cancellation.
+ */
+function selectCorridors(timetableLegs, predictions) {
+  const hasCancellation = predictions.some(
+    ({ isCancelled, lineId }) => isCancelled && timetableLegs.some((leg) => leg.line.id === lineId)
+  );
+  return hasCancellation
+    ? null
+    : timetableLegs.map(({ from, to }) => [from.stopIndex, to.stopIndex]);
 }
 
 /** Resolves to the value of `promise`, or to null after `timeoutMs`. */
@@ -49,7 +59,7 @@ export function createLivePlanner(context) {
   let pendingPlanCount = 0;
 
   /**
-   * Plans on the timetable, then replans around the stops of that plan with their predictions. A
+   * Plans on the timetable, then replans with the predictions for the stops of that plan. A
    * replan can use other stops, so it repeats until no new predictions appear.
    */
   async function planWithPredictions(query) {
@@ -57,7 +67,7 @@ export function createLivePlanner(context) {
     const requestedCodes = [];
     let remainingWaitMs = FEED_TIMEOUT_MS;
     let journeys = await planInWorker({ ...query, predictions });
-    const corridorStopIndexes = listStopEvents(journeys).map(({ stop }) => stop.stopIndex);
+    const timetableLegs = listRideLegs(journeys);
 
     for (let replanCount = 0; replanCount < MAX_REPLAN_COUNT; replanCount += 1) {
       const stopCodes = listMonitoredStopCodes(journeys, context.clock.now()).filter(
@@ -69,7 +79,8 @@ export function createLivePlanner(context) {
       if (!newPredictions?.length) break;
       requestedCodes.push(...stopCodes);
       predictions.push(...newPredictions);
-      journeys = await planInWorker({ ...query, predictions, corridorStopIndexes });
+      const corridors = selectCorridors(timetableLegs, predictions);
+      journeys = await planInWorker({ ...query, predictions, corridors });
     }
     return journeys;
   }

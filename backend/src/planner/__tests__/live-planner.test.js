@@ -1,6 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { createSampleFeed } from "../../../../dev/network/sample-feed.js";
+import { SAMPLE_LINES } from "../../../../dev/network/sample-lines.js";
+import { createZip, importZipBuffer } from "../../../../dev/network/sample-network.js";
 import { startTestBackend } from "../../../../test/support/test-backend.js";
 import { createLogger } from "../../core/logger.js";
 import { createLivePlanner, MAX_PENDING_PLANS } from "../live-planner.js";
@@ -21,7 +24,7 @@ async function startPlanner(testContext) {
       return { departure, realtime };
     });
   }
-  return { backend, feed: backend.fakes.realtime, fetchDepartures };
+  return { backend, rider, feed: backend.fakes.realtime, fetchDepartures };
 }
 
 test("a running trip is real-time with its delay, and a later trip is not", async (testContext) => {
@@ -37,6 +40,23 @@ test("a cancelled trip is not offered", async (testContext) => {
   const { feed, fetchDepartures } = await startPlanner(testContext);
   feed.cancelTrips(RUNNING_TRIP);
   assert.equal((await fetchDepartures())[0].departure, "2027-01-10T08:24:00.000Z");
+});
+
+test("a cancelled line is replaced by a detour through other stops", async (testContext) => {
+  const { backend, rider, feed } = await startPlanner(testContext);
+  const [line18] = SAMPLE_LINES;
+  const files = createSampleFeed([
+    line18,
+    { ...line18, catalogueNumber: 10001, number: "1", stopIds: [103, 124] },
+    { ...line18, catalogueNumber: 10002, number: "2", stopIds: [124, 114] }
+  ]);
+  await importZipBuffer(backend.context, await createZip(files));
+  feed.cancelTrips({ lineId: RUNNING_TRIP.lineId });
+  const [journey] = await fetchJourneys(rider, QUERY);
+  assert.deepEqual(
+    journey.legs.map((leg) => leg.lineName),
+    ["1", "2"]
+  );
 });
 
 test("concurrent plans share one feed request for all their stops", async (testContext) => {

@@ -14,8 +14,8 @@ const MAX_CACHED_SCHEDULES = 3;
 /**
  * Loads `networkFile` and returns `planJourneys({ from, to, timestamp, isArriveBy, predictions })`,
  * which gives an array of { legs }. `from` and `to` are { lat, lon, isStop }, and any other field of
- * theirs is passed through to the first and last walk. With the optional `corridorStopIndexes`, only
- * lines that call near those stops are searched.
+ * theirs is passed through to the first and last walk. With the optional `corridors`, only
+ * the lines that `restrictSchedule` keeps are searched.
  */
 export function createPlanner(networkFile) {
   const timetable = loadTimetable(networkFile);
@@ -24,17 +24,10 @@ export function createPlanner(networkFile) {
     memoMethod: (baseTimestamp) => buildSchedule(timetable, baseTimestamp)
   });
 
-  return function planJourneys({
-    from,
-    to,
-    timestamp,
-    isArriveBy,
-    predictions,
-    corridorStopIndexes
-  }) {
+  return function planJourneys({ from, to, timestamp, isArriveBy, predictions, corridors }) {
     if (getWalkSeconds(from, to) === 0) return [];
     let schedule = applyPredictions(schedules.memo(getBaseTimestamp(timestamp)), predictions);
-    if (corridorStopIndexes) schedule = restrictSchedule(schedule, corridorStopIndexes);
+    if (corridors) schedule = restrictSchedule(schedule, corridors);
     const time = convertToScheduleTime(schedule, timestamp);
     const query = isArriveBy
       ? { from, to, direction: BACKWARD, time: Math.floor(time) }

@@ -55,16 +55,27 @@ export function countRidesToTarget({ timetable, groupsByPatternId }, targetStops
   return { byPattern, byStop };
 }
 
-/** Returns a copy of `schedule` with only the patterns that call within a walk of `stopIndexes`. */
-export function restrictSchedule(schedule, stopIndexes) {
-  const { visits, footpaths } = schedule.timetable;
+/** Returns the ids of the patterns that call within a transfer walk of `stop`. */
+function listNearbyPatternIds({ visits, footpaths }, stop) {
+  const patternIds = new Set();
+  forEachAdjacent(footpaths, stop, (nearbyStop) => {
+    forEachAdjacent(visits, nearbyStop, (patternId) => patternIds.add(patternId));
+  });
+  return patternIds;
+}
+
+/**
+ * Returns a copy of `schedule` with only the patterns that call near both ends of one of `corridors`,
+ * an array of [fromStopIndex, toStopIndex].
+ */
+export function restrictSchedule(schedule, corridors) {
   const groupsByPatternId = [...schedule.groupsByPatternId].fill([]);
-  for (const stop of stopIndexes) {
-    forEachAdjacent(footpaths, stop, (nearbyStop) => {
-      forEachAdjacent(visits, nearbyStop, (patternId) => {
+  for (const corridor of corridors) {
+    const [fromIds, toIds] = corridor.map((stop) => listNearbyPatternIds(schedule.timetable, stop));
+    for (const patternId of fromIds) {
+      if (toIds.has(patternId))
         groupsByPatternId[patternId] = schedule.groupsByPatternId[patternId];
-      });
-    });
+    }
   }
   return { ...schedule, groupsByPatternId };
 }
