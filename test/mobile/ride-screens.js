@@ -11,6 +11,8 @@ import { AppState } from "react-native";
 
 import { advanceTime, renderApp, TEST_SESSION } from "./render.js";
 
+export { pressButton } from "./press-button.js";
+
 /** Sunday, 10:00:05 in Israel. */
 export const LAUNCH_TIME = Date.parse("2027-01-10T08:00:05Z");
 export const FIRST_CODE = "100001";
@@ -108,11 +110,6 @@ export async function renderRideApp({ line = TEST_LINE, standing = {}, api, ...o
   const result = await renderApp({ ...options, api: routes });
   await advanceTime(QUERY_SETTLING_MS);
   return { ...result, routes };
-}
-
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
 }
 
 /** Presses the last match, which is the one in the sheet if a sheet is open. */

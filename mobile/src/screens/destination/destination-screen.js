@@ -1,16 +1,15 @@
 import { parseValidatorCode } from "@kavli/rules/sticker";
 import { useLocalSearchParams } from "expo-router";
-import ArrowDownNarrowWide from "lucide-react-native/icons/arrow-down-narrow-wide";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/banner";
-import { IconButton } from "@/components/icon-button";
 import { Screen } from "@/components/screen";
 import { useFormat } from "@/hooks/use-format";
 import { useAreRidesLoaded } from "@/rides/ride-hooks";
 import { BoardingSheet } from "@/screens/destination/boarding-sheet";
+import { LocationButton } from "@/screens/destination/location-button";
 import { NewRidePicker } from "@/screens/destination/new-ride-picker";
 import { UnresolvedCode } from "@/screens/destination/unresolved-code";
 import { useBoardingChoice } from "@/screens/destination/use-boarding-choice";
@@ -22,21 +21,14 @@ function Destination({ code }) {
   const { formatName } = useFormat();
   const areRidesLoaded = useAreRidesLoaded();
   const choice = useBoardingChoice(code);
-  const { nearbyStop, canSort, isNearestFirst, toggleOrder } = useBoardingLocation(choice.boarding);
+  const location = useBoardingLocation(choice.boarding);
+  const { nearbyStop, isNearestFirst } = location;
   const [isOfferDismissed, setIsOfferDismissed] = useState(false);
   // "unmounted", "open" or "closing". iOS shows one modal at a time, so a refusal waits for this one.
   const [sheetState, setSheetState] = useState("unmounted");
   const openSheet = useCallback(() => setSheetState("open"), []);
   useStandingRefresh();
 
-  const sortButton = canSort && (
-    <IconButton
-      icon={ArrowDownNarrowWide}
-      label={isNearestFirst ? t("destination.sortLine") : t("destination.sortNearest")}
-      isActive={isNearestFirst}
-      onPress={toggleOrder}
-    />
-  );
   const nearbyStopOffer = nearbyStop && !isOfferDismissed && !choice.hasSelectedStop && (
     <Banner
       icon={LocateFixed}
@@ -52,7 +44,7 @@ function Destination({ code }) {
     <>
       <Screen
         title={t("destination.title")}
-        headerAction={sortButton}
+        headerAction={<LocationButton location={location} />}
         isScrollable={status !== "ready"}
       >
         {status === "ready" ? (

@@ -11,19 +11,22 @@ import { getScanPosition } from "@/screens/scan/scan-position-store";
  */
 export function useBoardingLocation(boarding) {
   const [scanPosition] = useState(getScanPosition);
-  const { position: laterPosition } = useCurrentPosition({ isEnabled: scanPosition === null });
+  const current = useCurrentPosition({ isEnabled: scanPosition === null });
   const [prefersNearestFirst, setPrefersNearestFirst] = useState(scanPosition !== null);
-  const position = scanPosition ?? laterPosition;
+  const position = scanPosition ?? current.position;
 
-  const locatedIndex = useMemo(() => {
-    const isOnLine = Boolean(boarding) && boarding.line.id !== null;
-    return position && isOnLine ? locateBoardingIndex(boarding, position) : null;
-  }, [boarding, position]);
+  const isOnLine = Boolean(boarding) && boarding.line.id !== null;
+  const locatedIndex = useMemo(
+    () => (position && isOnLine ? locateBoardingIndex(boarding, position) : null),
+    [boarding, isOnLine, position]
+  );
 
   const isAtBoardingStop = locatedIndex !== null && locatedIndex === boarding.stopIndex;
   const isAtOtherStop = locatedIndex !== null && !isAtBoardingStop;
   return {
     nearbyStop: isAtOtherStop ? boarding.line.stops[locatedIndex] : null,
+    canRequestPosition: isOnLine && current.status === "undetermined",
+    requestPosition: current.requestPosition,
     canSort: isAtBoardingStop,
     isNearestFirst: isAtBoardingStop && prefersNearestFirst,
     toggleOrder: () => setPrefersNearestFirst(!prefersNearestFirst)

@@ -4,7 +4,7 @@ import "@/screens/ticket/ticket-screen";
 
 import Flashlight from "lucide-react-native/icons/flashlight";
 import KeyboardIcon from "lucide-react-native/icons/keyboard";
-import { memo, useState } from "react";
+import { memo, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -29,10 +29,9 @@ import { Viewfinder } from "@/screens/scan/viewfinder";
 
 const VIEWFINDER_STATUSES = ["checking", "granted"];
 
-const Scanner = memo(function Scanner({ refusalCode }) {
+const Scanner = memo(function Scanner({ refusalCode, isScreenActive }) {
   const { t } = useTranslation("ride");
   const padding = { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomClearance() };
-  const isScreenActive = useScreenActive();
   const camera = useCameraAccess({ isScreenActive, canPrompt: !refusalCode });
   const openDestination = useOpenDestination();
   const { hasForeignCode, reportForeignCode } = useForeignCodeMessage();
@@ -90,10 +89,17 @@ const Scanner = memo(function Scanner({ refusalCode }) {
 
 export function ScanScreen() {
   const refusalCode = useStartRefusal();
+  // Deferred, so that stopping the camera does not delay the stop list.
+  const isScreenActive = useDeferredValue(useScreenActive());
   useStandingRefresh();
   useScanPosition();
   // An active ride is refused on Destination instead, where the rider can end it and go on.
-  return <Scanner refusalCode={refusalCode === "ride_active" ? null : refusalCode} />;
+  return (
+    <Scanner
+      refusalCode={refusalCode === "ride_active" ? null : refusalCode}
+      isScreenActive={isScreenActive}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

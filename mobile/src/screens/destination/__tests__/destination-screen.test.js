@@ -113,6 +113,7 @@ describe("boarding correction", () => {
     const { requests } = await renderRideApp({ url, line, api: buildValidatorRoutes(returnLine) });
 
     await pressButton("Change boarding stop or direction");
+    await advanceTime(1000);
     await pressRadio("Towards .Depot");
     await pressRadio("Park");
     await advanceTime(1000);

@@ -32,6 +32,7 @@ async function openAfterScanAt(position) {
 }
 
 beforeEach(() => {
+  Location.requestForegroundPermissionsAsync.mockClear();
   Location.getForegroundPermissionsAsync.mockResolvedValue({ status: "granted" });
   Location.getCurrentPositionAsync.mockReturnValue(
     new Promise((resolve) => {
@@ -45,6 +46,15 @@ test("paying never prompts for location", async () => {
   await openAfterScanAt(getPositionAtKm(0));
   expect(listStopRows()).toEqual(LINE_ORDER);
   expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test("the rider can turn location on from the stop list", async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ status: "undetermined" });
+  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ status: "granted" });
+  await renderRideApp({ url });
+  await pressButton("Use my location");
+  await deliverPosition(getPositionAtKm(8));
+  expect(queryText("You seem to be at Market")).toBeOnTheScreen();
 });
 
 test("stops show in line order while location has not answered", async () => {
