@@ -33,19 +33,6 @@ function prepareCharge(context, charge) {
   return async (gateway) => [await gateway.createCharge(request)];
 }
 
-function prepareRefund(context, refund) {
-  // Refunds have no key, so a lookup could not tell two unconfirmed refunds of one charge apart.
-  const sentRefund = findSentRefund(context, refund.refundedChargeId);
-  if (sentRefund) {
-    postponeCharge(context, refund.id, context.clock.now() + MIN_LOOKUP_DELAY_MS);
-    return null;
-  }
-  startAttempt(context, refund);
-  const { transactionId } = findCharge(context, refund.refundedChargeId);
-  const request = { transactionId, amountAgorot: refund.amountAgorot };
-  return async (gateway) => [await gateway.createRefund(request)];
-}
-
 function prepareLookup(context, charge) {
   const recordedIds = listRecordedTransactionIds(context, charge);
   const refundedCharge = findCharge(context, charge.refundedChargeId);
@@ -54,6 +41,26 @@ function prepareLookup(context, charge) {
       ? await gateway.listRefunds(refundedCharge.transactionId)
       : await gateway.listCharges(getIdempotencyKey(charge));
     return transactions.filter(({ id }) => !recordedIds.includes(id));
+  };
+}
+
+function prepareRefund(context, refund) {
+  // Refunds have no key, so a lookup could not tell two unconfirmed refunds of one charge apart.
+  const sentRefund = findSentRefund(context, refund.refundedChargeId);
+  if (sentRefund) {
+    postponeCharge(context, refund.id, context.clock.now() + MIN_LOOKUP_DELAY_MS);
+    return null;
+  }
+  const isFirstAttempt = countAttempts(context, refund.id) === 0;
+  const listUnrecordedRefunds = prepareLookup(context, refund);
+  startAttempt(context, refund);
+  const { transactionId } = findCharge(context, refund.refundedChargeId);
+  const request = { transactionId, amountAgorot: refund.amountAgorot };
+  return async (gateway) => {
+    // After a restore from backup, the gateway may have paid a refund that has no attempt here.
+    const earlierRefunds = isFirstAttempt ? await listUnrecordedRefunds(gateway) : [];
+    if (earlierRefunds.some(({ state }) => state === "succeeded")) return earlierRefunds;
+    return [await gateway.createRefund(request)];
   };
 }
 

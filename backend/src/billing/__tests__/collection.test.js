@@ -20,6 +20,11 @@ async function startWithSettledRides(testContext) {
   return { ...billingTest, rides };
 }
 
+function addUnrecordedRefund(gateway) {
+  const chargeId = gateway.listTransactions()[0].id;
+  gateway.addTransaction({ kind: "refund", chargeId, amountAgorot: 800, state: "succeeded" });
+}
+
 for (const fault of ["dropResponse", "dropRequest", "outage"]) {
   test(`a charge is paid once after the fault ${fault}`, async (testContext) => {
     const { backend, rider, gateway } = await startBillingTest(testContext, "debit");
@@ -62,11 +67,19 @@ test("a refund that the gateway records a minute late is not sent again", async 
   injectFaultOnce(gateway, "dropRequest");
   await rider.disputeRide(rides[0]);
   await backend.advanceClockBy(MINUTE_MS);
-  const chargeId = gateway.listTransactions()[0].id;
-  gateway.addTransaction({ kind: "refund", chargeId, amountAgorot: 800, state: "succeeded" });
+  addUnrecordedRefund(gateway);
   await backend.advanceClockBy(HOUR_MS);
   assert.deepEqual(listLedgerEntries(gateway), ["charge 1600 succeeded", "refund 800 succeeded"]);
   assert.equal((await rider.getPeriodDetail()).period.state, "settled");
+});
+
+test("a refund that was paid before a restore from backup is not sent", async (testContext) => {
+  const { backend, rider, gateway, rides } = await startWithSettledRides(testContext);
+  addUnrecordedRefund(gateway);
+  await rider.disputeRide(rides[0]);
+  await backend.advanceClockBy(0);
+  assert.deepEqual(listLedgerEntries(gateway), ["charge 1600 succeeded", "refund 800 succeeded"]);
+  assert.equal((await rider.listCharges())[1], "refund 800 succeeded");
 });
 
 test("a four-day outage uses no attempt and leaves the card active", async (testContext) => {

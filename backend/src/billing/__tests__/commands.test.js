@@ -4,7 +4,6 @@ import test from "node:test";
 import { DAY_MS, HOUR_MS } from "@kavli/rules/time";
 
 import {
-  injectFaultOnce,
   listLedgerEntries,
   PERIOD_CLOSE_TIME,
   startBillingTest
@@ -20,13 +19,15 @@ async function startWithSettlement(testContext, { card = "credit", selectFault =
   return { ...billingTest, ride, chargeId: (await rider.getPeriodDetail()).charges[0].id };
 }
 
-/** Starts a test with a refund of 800 agorot, after the acquirer has refunded 300 by itself. */
-async function startWithConflictingRefund(testContext, fault) {
+/** Starts a test with a refund of 800 agorot. The acquirer refunds 300 before `operationName`. */
+async function startWithConflictingRefund(testContext, operationName = "createRefund") {
   const billingTest = await startWithSettlement(testContext);
   const { backend, rider, gateway, ride } = billingTest;
   const chargeId = gateway.listTransactions()[0].id;
-  gateway.addTransaction({ kind: "refund", chargeId, amountAgorot: 300, state: "succeeded" });
-  injectFaultOnce(gateway, fault);
+  gateway.setFaultSelector((name) => {
+    if (name !== operationName) return;
+    gateway.addTransaction({ kind: "refund", chargeId, amountAgorot: 300, state: "succeeded" });
+  });
   await rider.disputeRide(ride);
   await backend.advanceClockBy(HOUR_MS);
   return { ...billingTest, refundId: (await rider.getPeriodDetail()).charges[1].id };
@@ -41,8 +42,8 @@ test("a charge is listed once the gateway has given no result for a day", async 
   assert.match(await backend.runOffice("charges", "list"), new RegExp(`${chargeId}.*24 hours`));
 });
 
-test("a lookup that finds another amount is listed and not resent", async (testContext) => {
-  const { backend, gateway } = await startWithConflictingRefund(testContext, "dropRequest");
+test("a refund is held if the gateway has one of another amount", async (testContext) => {
+  const { backend, gateway } = await startWithConflictingRefund(testContext, "listRefunds");
   assert.match(await backend.runOffice("charges", "list"), /Unexpected .*300 agorot/);
   assert.deepEqual(listLedgerEntries(gateway), ["charge 800 succeeded", "refund 300 succeeded"]);
 });
