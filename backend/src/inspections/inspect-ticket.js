@@ -8,15 +8,21 @@ import { getValidUntil } from "@kavli/rules/ride-lifecycle";
 
 import { ApiError } from "../core/errors.js";
 import { admitOfflineEvent } from "../rides/admission.js";
-import { clampTimestamp } from "../rides/event-handler.js";
 import { listRideEvents } from "../rides/event-store.js";
+import { clampTimestamp } from "../rides/event-timestamps.js";
 import { appendRideEvent } from "../rides/ride-projection.js";
 import { findLatestRideTiming, findRide } from "../rides/ride-store.js";
 import { findDevice } from "../rides/rider-store.js";
 
 const SLOT_TOLERANCE = 1;
+const TRIP_KEY_FIELDS = ["boardingCode", "toStopId", "toVisit"];
 
+/** A stored trip takes precedence, because an import may have changed its line since. */
 function findClaimedTrip(context, claims, userId) {
+  const storedEvent = listRideEvents(context, { userId, rideId: claims.id }).find(({ trip }) =>
+    TRIP_KEY_FIELDS.every((field) => trip?.[field] === claims[field])
+  );
+  if (storedEvent) return storedEvent.trip;
   try {
     return admitOfflineEvent(context, { ...claims, type: "start", userId });
   } catch (error) {
@@ -63,7 +69,7 @@ function recordInspection(context, { claims, device, trip, ride }, inspectorId) 
     appendEvent({
       eventId: "start-from-inspection",
       type: "start",
-      timestamp: clampTimestamp(context, device, claims.startedAt),
+      timestamp: clampTimestamp(context, { device, claimedAt: claims.startedAt, storedEvents: [] }),
       claimedAt: claims.startedAt,
       deviceId: device.id,
       validatorCode: claims.validatorCode,

@@ -8,16 +8,15 @@ import { findRideRefusal } from "@kavli/rules/ride-refusals";
 
 import { getCardStatus, hasEverHadCard } from "../cards/card-store.js";
 import { createRideError } from "./errors.js";
-import { findLatestRideTiming } from "./ride-store.js";
+import { hasActiveRide } from "./ride-store.js";
 import { resolveBoarding, resolveLiveTrip, resolveOfflineTrip } from "./trip-resolver.js";
 
 function admitLiveStart(context, event) {
   const { validator, boarding } = resolveBoarding(context, event);
-  const latestRide = findLatestRideTiming(context, event.userId);
   const refusalCode = findRideRefusal({
     cardStatus: getCardStatus(context, event.userId),
     isValidatorEnabled: validator.enabled,
-    hasActiveRide: latestRide !== undefined && isRideActive(latestRide, event.timestamp)
+    hasActiveRide: hasActiveRide(context, event.userId, event.timestamp)
   });
   if (refusalCode) throw createRideError(refusalCode);
   return resolveLiveTrip(boarding, event);

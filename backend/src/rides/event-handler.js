@@ -2,41 +2,31 @@ import { randomUUID } from "node:crypto";
 
 import { deriveInspectionSeed } from "@kavli/rules/inspection-code";
 import { hasValidSignature } from "@kavli/rules/ride-events";
-import { MINUTE_MS } from "@kavli/rules/time";
 
 import { createRideError } from "./errors.js";
-import { getNextEventTimestamp, listRideEvents } from "./event-store.js";
+import { listRideEvents } from "./event-store.js";
+import { clampTimestamp, getServerTimestamp } from "./event-timestamps.js";
 import { enforceLateCancellationQuota } from "./late-cancellations.js";
 import { findOwnRide } from "./own-ride.js";
 import { appendRideEvent } from "./ride-projection.js";
-import { findLatestRideTiming } from "./ride-store.js";
 import { findDevice } from "./rider-store.js";
 
-const CLOCK_TOLERANCE_MS = MINUTE_MS;
-const MAX_EVENTS_PER_RIDE = 100;
+// Counted per ride and event type, so that a ride at the limit of changes can still be ended.
+const MAX_EVENTS_PER_TYPE = 100;
 
-/** Returns `claimedAt`, unless it is in the future or before `device` existed. */
-export function clampTimestamp({ clock }, device, claimedAt) {
-  const now = clock.now();
-  if (claimedAt > now + CLOCK_TOLERANCE_MS) return now;
-  if (claimedAt < device.createdAt - CLOCK_TOLERANCE_MS) return device.createdAt;
-  return claimedAt;
-}
-
-function verifySignedEvent(context, userId, input) {
+function verifySignedEvent(context, userId, input, storedEvents) {
   const device = findDevice(context, input.deviceId);
   if (device?.userId !== userId || !hasValidSignature(input, device.key)) {
     throw createRideError("invalid_signature");
   }
   const claimedAt = Date.parse(input.occurredAt);
-  const timestamp = clampTimestamp(context, device, claimedAt);
+  const timestamp = clampTimestamp(context, { device, claimedAt, storedEvents });
   return { device, eventId: input.eventId, timestamp, claimedAt };
 }
 
 /** An unsigned event takes the caller's device and a server time after the events it follows. */
 function stampUnsignedEvent(context, rider, storedEvents) {
-  const latestStartedAt = findLatestRideTiming(context, rider.userId)?.startedAt ?? 0;
-  const timestamp = Math.max(getNextEventTimestamp(context, storedEvents), latestStartedAt + 1);
+  const timestamp = getServerTimestamp(context, rider.userId, storedEvents);
   return { device: findDevice(context, rider.deviceId), eventId: randomUUID(), timestamp };
 }
 
@@ -53,12 +43,13 @@ export function handleRideEvent(context, rider, input, admitEvent) {
 
   const storedEvents = listRideEvents(context, { userId, rideId });
   if (storedEvents.some(({ eventId }) => eventId === input.eventId)) return oldRide;
-  if (storedEvents.length >= MAX_EVENTS_PER_RIDE) throw createRideError("too_many_changes");
+  const sameTypeCount = storedEvents.filter((event) => event.type === type).length;
+  if (sameTypeCount >= MAX_EVENTS_PER_TYPE) throw createRideError("too_many_changes");
 
   const { device, ...stamp } =
     input.signature === undefined
       ? stampUnsignedEvent(context, rider, storedEvents)
-      : verifySignedEvent(context, userId, input);
+      : verifySignedEvent(context, userId, input, storedEvents);
   const trip = admitEvent(context, { ...input, ...stamp, userId }, oldRide);
   const event = { userId, rideId, type, ...stamp, deviceId: device.id, trip };
   if (type === "start") {

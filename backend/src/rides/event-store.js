@@ -26,8 +26,3 @@ export function listRideEvents({ database }, { userId, rideId }) {
     )
     .map(({ payloadJson, ...columns }) => ({ ...columns, ...JSON.parse(payloadJson) }));
 }
-
-/** Returns a server timestamp that sorts after every event in `events`. */
-export function getNextEventTimestamp({ clock }, events) {
-  return Math.max(clock.now(), ...events.map((event) => event.timestamp + 1));
-}

@@ -4,12 +4,13 @@ import { randomUUID } from "node:crypto";
 import { getDistanceKm } from "@kavli/rules/distance";
 
 import { OfficeError } from "../core/errors.js";
-import { getNextEventTimestamp, listRideEvents } from "./event-store.js";
+import { listRideEvents } from "./event-store.js";
+import { getServerTimestamp } from "./event-timestamps.js";
 import { appendRideEvent } from "./ride-projection.js";
 
 function appendServerEvent(context, { userId, id: rideId }, fields) {
   const storedEvents = listRideEvents(context, { userId, rideId });
-  const timestamp = getNextEventTimestamp(context, storedEvents);
+  const timestamp = getServerTimestamp(context, userId, storedEvents);
   const event = { userId, rideId, eventId: randomUUID(), timestamp, ...fields };
   return appendRideEvent(context, storedEvents, event);
 }

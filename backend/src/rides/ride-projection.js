@@ -1,4 +1,3 @@
-import { TRANSFER_WINDOW_MS } from "@kavli/rules/fares";
 import { insertRide, isRideBillable } from "@kavli/rules/ride-history";
 import { deriveRide } from "@kavli/rules/ride-lifecycle";
 
@@ -17,8 +16,7 @@ function hasBillingChange(oldRide, newRide) {
 
 /** Saves `derivedRide`, and every neighbouring ride whose end or fare it changes. */
 function saveDerivedRide(context, userId, derivedRide) {
-  const windowStart = derivedRide.startedAt - TRANSFER_WINDOW_MS;
-  const oldRides = listRidesAffectedFrom(context, userId, windowStart);
+  const oldRides = listRidesAffectedFrom(context, userId, derivedRide.startedAt);
   const oldRidesById = new Map(oldRides.map((ride) => [ride.id, ride]));
   const periodId =
     oldRidesById.get(derivedRide.id)?.periodId ??

@@ -1,4 +1,5 @@
 import { getPeriodCloseTimestamp, getPeriodOpenTimestamp } from "@kavli/rules/periods";
+import { isRideActive } from "@kavli/rules/ride-lifecycle";
 
 const COLUMNS = [
   "id",
@@ -83,7 +84,12 @@ export function findLatestRideTiming({ database }, userId) {
   );
 }
 
-/** Returns the rides of `userId` from `fromTime` on, and the last one before, which may overlap them. */
+export function hasActiveRide(context, userId, timestamp) {
+  const latestRide = findLatestRideTiming(context, userId);
+  return latestRide !== undefined && isRideActive(latestRide, timestamp);
+}
+
+/** Returns the rides of `userId` from `fromTime` on, and the latest billable ride before them. */
 export function listRidesAffectedFrom({ database }, userId, fromTime) {
   return database
     .all(
@@ -91,7 +97,8 @@ export function listRidesAffectedFrom({ database }, userId, fromTime) {
        UNION ALL
        SELECT * FROM (
          SELECT * FROM rides WHERE userId = :userId AND startedAt < :fromTime
-         ORDER BY startedAt DESC LIMIT 1
+           AND state <> 'cancelled'
+         ORDER BY startedAt DESC, id DESC LIMIT 1
        )`,
       { userId, fromTime }
     )

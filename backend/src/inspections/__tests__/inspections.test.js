@@ -10,8 +10,14 @@ import {
 import { deserializeRide } from "@kavli/rules/ride-json";
 import { HOUR_MS, SECOND_MS } from "@kavli/rules/time";
 
+import { SAMPLE_LINES } from "../../../../dev/network/sample-lines.js";
 import { createRidingRider } from "../../../../test/support/ride-requests.js";
 import { createTestBackend } from "../../../../test/support/test-backend.js";
+import {
+  createLine,
+  importLines,
+  listLineCodes
+} from "../../network/__tests__/network-fixtures.js";
 
 const backend = await createTestBackend();
 after(() => backend.close());
@@ -131,6 +137,19 @@ test("a ticket passes a second inspection", async () => {
   const { ride } = await startSyncedRide();
   await inspectRide(ride);
   assert.equal((await inspectRide(ride)).valid, true);
+});
+
+test("an import that shortens the running time does not shorten a live ticket", async () => {
+  const importLine = (speedKmh) =>
+    importLines(backend.context, [...SAMPLE_LINES, createLine([101, 201], { speedKmh })]);
+  await importLine(20);
+  const rider = await createRidingRider(backend);
+  const [validatorCode] = listLineCodes(backend.context);
+  const { body } = await rider.postRide("bus8Km", { validatorCode, toStopId: "201" });
+  await importLine(80);
+  await backend.advanceClockBy(3 * HOUR_MS);
+  const { reason, ride } = await inspectRide(deserializeRide(body.ride));
+  assert.deepEqual([reason, ride.validUntil], ["valid", body.ride.validUntil]);
 });
 
 test("the answer identifies neither the rider nor the device", async () => {

@@ -81,6 +81,15 @@ test("a transfer to a higher band costs the difference", async () => {
   assert.equal((await rider.startRide("bus30Km")).fareAgorot, 650);
 });
 
+test("a transfer holds across cancelled rides", async () => {
+  const rider = await createRidingRider(backend);
+  for (const state of ["completed", "cancelled", "cancelled"]) {
+    await rider.patchRide((await rider.startRide()).id, { state });
+    await backend.advanceClockBy(30 * MINUTE_MS);
+  }
+  assert.equal((await rider.startRide("bus30Km")).fareAgorot, 650);
+});
+
 test("a change of destination reprices the ride", async () => {
   const rider = await createRidingRider(backend);
   const ride = await rider.startRide("rail10Km");

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@kavli/rules/time";
@@ -118,6 +119,54 @@ test("a time in the future is clamped and flagged", async () => {
     claimedAt: now + DAY_MS,
     isTimeClamped: 1
   });
+});
+
+test("rides dated in the future keep their order", async () => {
+  const rider = await createRidingRider(backend);
+  // The ids descend, so that ordering by id would reverse the rides.
+  const rideIds = [randomUUID(), randomUUID()].sort().reverse();
+  await rider.syncEvents(
+    rider.signEvent("start", { rideId: rideIds[0], ageMs: -HOUR_MS }),
+    rider.signEvent("start", { rideId: rideIds[1], ageMs: -2 * HOUR_MS })
+  );
+  assert.equal((await rider.getRide(rideIds[1])).state, "active");
+});
+
+test("changes dated in the future keep their order", async () => {
+  const rider = await createRidingRider(backend);
+  const { id: rideId, toStopId } = await rider.startRide();
+  const eventIds = [randomUUID(), randomUUID()].sort().reverse();
+  const distantStopId = rider.getTripFields("bus280Km").toStopId;
+  await rider.syncEvents(
+    rider.signEvent("change", {
+      rideId,
+      eventId: eventIds[0],
+      ageMs: -HOUR_MS,
+      toStopId: distantStopId
+    }),
+    rider.signEvent("change", { rideId, eventId: eventIds[1], ageMs: -2 * HOUR_MS, toStopId })
+  );
+  assert.equal((await rider.getRide(rideId)).fareAgorot, 800);
+});
+
+async function startRideAtChangeLimit() {
+  const rider = await createRidingRider(backend);
+  const { id: rideId } = await rider.startRide();
+  await rider.syncEvents(
+    ...Array.from({ length: 100 }, () => rider.signEvent("change", { rideId }))
+  );
+  return { rider, rideId };
+}
+
+test("a ride's 101st change is refused", async () => {
+  const { rider, rideId } = await startRideAtChangeLimit();
+  const results = await rider.syncEvents(rider.signEvent("change", { rideId }));
+  assert.deepEqual(listOutcomes(results), ["too_many_changes"]);
+});
+
+test("a ride at the limit of changes can still be ended", async () => {
+  const { rider, rideId } = await startRideAtChangeLimit();
+  assert.equal((await rider.patchRide(rideId, { state: "completed" })).status, 200);
 });
 
 test("a time before the device signed in is clamped to the sign-in", async () => {
