@@ -6,6 +6,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@kavli/rules/time";
 
 import { signIn } from "../../dev/server/api-client.js";
 import { startHttpServer } from "../../dev/server/http-server.js";
+import { disputeRide } from "../support/feedback-requests.js";
 import { createRidingRider } from "../support/ride-requests.js";
 import { createTestBackend } from "../support/test-backend.js";
 import { createTestPhone, TRANSPORTS } from "../support/test-phone.js";
@@ -168,6 +169,27 @@ test("a ride that POST /rides refuses stands, with a notice", async () => {
   assert.deepEqual(listNoticeCodes(phone), ["ride_active"]);
 });
 
+test("an undismissed notice does not hide the server's later changes to its ride", async () => {
+  const { rider, phone } = await setUpPhone(TRANSPORTS.online);
+  await rider.startRide("brt");
+  await backend.advanceClockBy(MINUTE_MS);
+  const ride = await completeRide(phone);
+  await phone.engine.synchronize();
+  await disputeRide(rider, ride);
+  await phone.engine.synchronize();
+  assert.equal(phone.getState().rides.at(-1).state, "disputed");
+});
+
+test("a cancellation that the server does not honour gives a notice", async () => {
+  const { phone } = await setUpPhone();
+  for (let rideCount = 0; rideCount < 4; rideCount += 1) {
+    await phone.engine.cancelRide((await phone.startRide()).id);
+  }
+  await backend.advanceClockBy(HOUR_MS);
+  await phone.reconnect();
+  assert.deepEqual(listNoticeCodes(phone), ["cancellation_expired"]);
+});
+
 /** Leaves the phone with a queued ride and a token that the server has rejected. */
 async function setUpExpiredSession() {
   const { rider, phone } = await setUpPhone();
@@ -242,6 +264,13 @@ test("a corrupt entry does not block its neighbours", async () => {
   assert.deepEqual(listIds(await rider.listRides()), [ride.id]);
 });
 
+test("a corrupt entry does not keep the retry timer running", async () => {
+  const { rider, phone } = await setUpPhone(TRANSPORTS.online);
+  phone.storage.valuesByKey.set(`kavli.outbox.${rider.user.id}.corrupt`, '{"version":1,"eve');
+  await phone.restartApp();
+  assert.equal(phone.engine.needsRetry(), false);
+});
+
 for (const clockErrorMs of [4 * MINUTE_MS, -4 * MINUTE_MS]) {
   const setUpSkewedPhone = async () => {
     const setup = await setUpPhone(TRANSPORTS.offline, { clockErrorMs });
@@ -287,4 +316,28 @@ test("setting the clock back does not revive a closed ticket", async () => {
   phone.clockErrorMs = -HOUR_MS;
   await phone.restartApp();
   assert.equal(isRideActive(phone.getState().rides[0], phone.engine.clock.now()), false);
+});
+
+/** Queues a ride dated an hour ahead, corrects the clock, and starts another ride offline. */
+async function startRideAfterClockCorrection() {
+  const { rider, phone } = await setUpPhone();
+  phone.clockErrorMs = HOUR_MS;
+  await completeRide(phone);
+  await phone.engine.synchronize();
+  phone.transport = TRANSPORTS.online;
+  await phone.engine.refreshStanding();
+  phone.transport = TRANSPORTS.offline;
+  return { rider, phone, ride: await phone.startRide("brt") };
+}
+
+test("a ride started after the clock was corrected backwards has a live ticket", async () => {
+  const { ride } = await startRideAfterClockCorrection();
+  assert.equal(ride.state, "active");
+});
+
+test("a ride started after the clock was corrected backwards stays live once synced", async () => {
+  const { rider, phone, ride } = await startRideAfterClockCorrection();
+  await backend.advanceClockBy(MINUTE_MS);
+  await phone.reconnect();
+  assert.equal((await rider.getRide(ride.id)).state, "active");
 });

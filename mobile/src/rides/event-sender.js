@@ -1,5 +1,12 @@
 import { MAX_SYNC_EVENT_COUNT, RIDE_STATE_BY_EVENT_TYPE } from "@kavli/rules/ride-events";
+import { isRideBillable } from "@kavli/rules/ride-history";
 import { RIDE_REFUSAL_MESSAGES } from "@kavli/rules/ride-messages";
+
+/** The server accepts a cancel even where it bills the ride, as it does after an inspection. */
+function findNoticeCode(event, { error, ride }) {
+  const isCancellationBilled = event.type === "cancel" && ride && isRideBillable(ride);
+  return isCancellationBilled ? "cancellation_expired" : error?.code;
+}
 
 /** Delivers outbox entries. `sendRequest` takes an axios config and resolves to the response body. */
 export function createEventSender({ outbox, sendRequest }) {
@@ -31,7 +38,8 @@ export function createEventSender({ outbox, sendRequest }) {
   function applySyncResult(entry, result) {
     const { eventId } = entry.event;
     if (result?.eventId !== eventId) throw new Error(`No sync result for event ${eventId}`);
-    return { ...entry, status: result.status, noticeCode: result.error?.code ?? entry.noticeCode };
+    const noticeCode = findNoticeCode(entry.event, result) ?? entry.noticeCode;
+    return { ...entry, status: result.status, noticeCode };
   }
 
   async function sendBatch(entries) {

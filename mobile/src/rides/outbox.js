@@ -6,7 +6,8 @@ import { readStoredObject, writeStoredObject } from "./versioned-storage.js";
  *
  * An entry is { event, trip, inspectionSeed, status, noticeCode }. `event` is the signed wire form.
  * `status` is "pending", "accepted" or "refused". `noticeCode` is a refusal that the rider has not
- * dismissed, or null. `onChange` receives the entries in time order.
+ * dismissed, or null. An accepted entry that is kept for a notice gains `isInStanding: true` once the
+ * stored standing includes it. `onChange` receives the entries in time order.
  */
 export function createOutbox({ storage, userId, onChange }) {
   const keyPrefix = `kavli.outbox.${userId}.`;
@@ -24,12 +25,17 @@ export function createOutbox({ storage, userId, onChange }) {
     if (entry && !entriesByKey.has(key)) entriesByKey.set(getKey(entry), entry);
   }
 
-  /** Loads every readable entry. Rejects afterwards if any was unreadable; those stay in storage. */
+  /**
+   * Loads every readable entry, and leaves the others in storage. Rejects afterwards if a read
+   * failed. Malformed JSON does not reject, because a retry would give the same result.
+   */
   async function loadEntries() {
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
     const results = await Promise.allSettled(keys.map(loadEntry));
     onChange(listEntries());
-    const failure = results.find(({ status }) => status === "rejected");
+    const failure = results.find(
+      ({ status, reason }) => status === "rejected" && !(reason instanceof SyntaxError)
+    );
     if (failure) throw failure.reason;
   }
 

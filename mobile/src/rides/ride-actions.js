@@ -2,7 +2,7 @@ import { deriveInspectionSeed } from "@kavli/rules/inspection-code";
 import { signRideEvent } from "@kavli/rules/ride-events";
 import { canCancelRide, isRideActive } from "@kavli/rules/ride-lifecycle";
 import { findRideRefusal } from "@kavli/rules/ride-refusals";
-import { formatIsoTimestamp, MINUTE_MS, SECOND_MS } from "@kavli/rules/time";
+import { formatIsoTimestamp, SECOND_MS } from "@kavli/rules/time";
 
 const DOUBLE_PRESS_WINDOW_MS = 2 * SECOND_MS;
 
@@ -46,14 +46,19 @@ export function createRideActions({ store, outbox, clock, getDevice, generateUui
 
   const findRide = (rideId) => store.getState().rides.find(({ id }) => id === rideId);
 
-  /** Returns the current time, moved past recent events in case the clock was corrected backwards. */
+  /**
+   * Returns the current time, moved past every earlier event in case the clock was corrected
+   * backwards. A start that sorted before the previous ride would be ended by it.
+   */
   function getEventTimestamp() {
     const now = clock.now();
     const { rides, entries } = store.getState();
     const earlierTimes = [
       ...rides.map(({ startedAt }) => startedAt),
-      ...entries.map(({ event }) => Date.parse(event.occurredAt))
-    ].filter((time) => time < now + MINUTE_MS);
+      ...entries
+        .filter(({ isInStanding }) => !isInStanding)
+        .map(({ event }) => Date.parse(event.occurredAt))
+    ];
     return Math.max(now, ...earlierTimes.map((time) => time + 1));
   }
 

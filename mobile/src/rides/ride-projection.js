@@ -12,8 +12,8 @@ function applyEntry(rides, { event, trip, inspectionSeed }, fareContext) {
 
 /**
  * Returns the rider's rides in time order: the server's `rides` with the outbox `entries` replayed
- * over them. Replaying an entry that the server has applied changes nothing. Each ride gains a
- * `syncState` of "pending", "synced" or "refused".
+ * over them. An entry with `isInStanding` is skipped, since it could undo a later change on the
+ * server. Each ride gains a `syncState` of "pending", "synced" or "refused".
  */
 export function projectRides({ rides: serverRides, ...fareContext }, entries) {
   const findRideIds = (predicate) =>
@@ -23,9 +23,12 @@ export function projectRides({ rides: serverRides, ...fareContext }, entries) {
     ({ status, event }) => status === "refused" && event.type === "start"
   );
 
-  function replayEntries(initialRides, isRefused) {
+  const isRideRefused = ({ event }) => refusedIds.has(event.rideId);
+  const isAwaitingStanding = (entry) => !entry.isInStanding && !isRideRefused(entry);
+
+  function replayEntries(initialRides, predicate) {
     return entries
-      .filter(({ event }) => refusedIds.has(event.rideId) === isRefused)
+      .filter(predicate)
       .reduce((rides, entry) => applyEntry(rides, entry, fareContext), initialRides);
   }
 
@@ -35,7 +38,7 @@ export function projectRides({ rides: serverRides, ...fareContext }, entries) {
   }
 
   // A refused ride keeps its ticket. It is replayed apart, because it gives no transfer credit.
-  return [...replayEntries(serverRides, false), ...replayEntries([], true)]
+  return [...replayEntries(serverRides, isAwaitingStanding), ...replayEntries([], isRideRefused)]
     .sort(compareRides)
     .map((ride) => ({ ...ride, syncState: getSyncState(ride) }));
 }

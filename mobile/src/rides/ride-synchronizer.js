@@ -20,12 +20,25 @@ export function createRideSynchronizer({ store, outbox, sender, standingCache, c
     return answeredEntries.filter(({ event }) => !retainedRideIds.includes(event.rideId));
   }
 
+  /** Removes `answeredEntries`, and marks the accepted ones that must stay as `isInStanding`. */
+  async function pruneEntries(answeredEntries) {
+    await outbox.removeEntries(filterRemovableEntries(answeredEntries));
+    const acceptedEventIds = answeredEntries
+      .filter(({ status, isInStanding }) => status === "accepted" && !isInStanding)
+      .map(({ event }) => event.eventId);
+    const retainedEntries = outbox
+      .listEntries()
+      .filter(({ event }) => acceptedEventIds.includes(event.eventId));
+    if (retainedEntries.length === 0) return;
+    await outbox.updateEntries(retainedEntries.map((entry) => ({ ...entry, isInStanding: true })));
+  }
+
   async function refreshStanding() {
     // Only entries answered before this request was sent are certain to be in its response.
     const answeredEntries = outbox.listEntries().filter(({ status }) => status !== "pending");
     try {
       const isStored = await standingCache.fetchStanding();
-      if (isStored) await outbox.removeEntries(filterRemovableEntries(answeredEntries));
+      if (isStored) await pruneEntries(answeredEntries);
       store.setState({ syncStatus: "succeeded" });
     } catch {
       store.setState({ syncStatus: "failed" });
