@@ -50,3 +50,8 @@ export function getIsraelTimestamp(date, time, utcOffsets) {
 export function addDaysToDate(date, dayCount) {
   return formatIsoTimestamp(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
 }
+
+/** Formats `date` as "DD.MM.YYYY", for messages and mails to riders. */
+export function formatDisplayDate(date) {
+  return date.split("-").reverse().join(".");
+}

@@ -1,19 +1,17 @@
-import { isRideActive } from "@kavli/rules/ride-lifecycle";
-
 import { eraseUserDevices } from "../auth/device-store.js";
 import { clearSignInState } from "../auth/sign-in-codes.js";
 import { getOutstandingBalance } from "../billing/balance.js";
 import { eraseUserCards } from "../cards/card-store.js";
 import { ApiError } from "../core/errors.js";
-import { eraseUserFeedback } from "../feedback/feedback-store.js";
+import { eraseUserFeedback, hasUserOpenDispute } from "../feedback/feedback-store.js";
 import { eraseUserMails } from "../notices/mail-queue.js";
 import { eraseUserNotices } from "../notices/notice-store.js";
 import { createRideError } from "../rides/errors.js";
-import { findLatestRideTiming } from "../rides/ride-store.js";
+import { hasActiveRide } from "../rides/ride-store.js";
 import { eraseUserSurveyResponses } from "../surveys/survey-store.js";
 import { deleteProfileRejection, eraseUserDiscountGrants } from "./discount-store.js";
 import { ERASURE_JOB, scheduleErasure } from "./erasure-job.js";
-import { definePeriodUnsettledError } from "./errors.js";
+import { definePeriodUnsettledError, DISPUTE_UNDECIDED } from "./errors.js";
 import { anonymizeUser, findUser } from "./user-store.js";
 
 const ERASE_FUNCTIONS = [
@@ -30,10 +28,8 @@ const ERASE_FUNCTIONS = [
 
 /** Returns the ApiError that prevents deleting the account of `userId`, or null. */
 export function findDeletionRefusal(context, userId) {
-  const latestRide = findLatestRideTiming(context, userId);
-  if (latestRide && isRideActive(latestRide, context.clock.now())) {
-    return createRideError("ride_active");
-  }
+  if (hasActiveRide(context, userId, context.clock.now())) return createRideError("ride_active");
+  if (hasUserOpenDispute(context, userId)) return new ApiError(DISPUTE_UNDECIDED);
   const { isSettled, ...balance } = getOutstandingBalance(context, userId);
   return isSettled ? null : new ApiError(definePeriodUnsettledError(balance), balance);
 }

@@ -1,5 +1,17 @@
 import { isolateLeftToRight } from "@kavli/rules/languages";
 import { formatAgorot } from "@kavli/rules/money";
+import { formatDisplayDate } from "@kavli/rules/time";
+
+export const DISPUTE_UNDECIDED = {
+  status: 409,
+  code: "dispute_undecided",
+  messages: {
+    en: "We are still checking the fare of one of your rides, and you may be due a refund. You can delete your account after we answer",
+    he: "אנחנו עדיין בודקים את המחיר של אחת הנסיעות שלך, וייתכן שמגיע לך החזר. אפשר יהיה למחוק את החשבון לאחר שנשיב",
+    ar: "ما زلنا نراجع أجرة إحدى رحلاتك، وقد يحق لك استرداد مبلغ. يمكنك حذف حسابك بعد أن نرد عليك",
+    ru: "Мы ещё проверяем стоимость одной из ваших поездок: возможно, вам положен возврат. Аккаунт можно удалить после нашего ответа"
+  }
+};
 
 function createOpenPeriodMessages(amount, date) {
   return {
@@ -38,8 +50,7 @@ const SETTLING_MESSAGES = {
 function createUnsettledMessages({ balanceAgorot, settlesOn }) {
   const formatAmount = (agorot) => isolateLeftToRight(formatAgorot(agorot));
   if (settlesOn) {
-    const date = settlesOn.split("-").reverse().join(".");
-    return createOpenPeriodMessages(formatAmount(balanceAgorot), date);
+    return createOpenPeriodMessages(formatAmount(balanceAgorot), formatDisplayDate(settlesOn));
   }
   if (balanceAgorot > 0) return createDebtMessages(formatAmount(balanceAgorot));
   if (balanceAgorot < 0) return createRefundMessages(formatAmount(-balanceAgorot));

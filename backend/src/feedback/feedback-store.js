@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 const SELECT_WITH_RIDER_LANGUAGE =
   "SELECT feedback.*, language FROM feedback JOIN users ON users.id = userId";
+const IS_OPEN_DISPUTE_SQL = "kind <> 'message' AND answeredAt IS NULL";
 
 /** Inserts an open feedback row and returns it. */
 export function insertFeedback({ database, clock }, { userId, rideId, kind, category, text }) {
@@ -35,12 +36,14 @@ export function listOpenFeedback({ database }, { isDispute, limit }) {
   );
 }
 
-export function hasOpenDispute({ database }, rideId) {
-  const row = database.get(
-    "SELECT 1 FROM feedback WHERE rideId = ? AND kind <> 'message' AND answeredAt IS NULL",
-    rideId
-  );
-  return row !== undefined;
+export function hasUserOpenDispute({ database }, userId) {
+  const sql = `SELECT 1 FROM feedback WHERE userId = ? AND ${IS_OPEN_DISPUTE_SQL}`;
+  return database.get(sql, userId) !== undefined;
+}
+
+function hasRideOpenDispute({ database }, rideId) {
+  const sql = `SELECT 1 FROM feedback WHERE rideId = ? AND ${IS_OPEN_DISPUTE_SQL}`;
+  return database.get(sql, rideId) !== undefined;
 }
 
 /** Closes a feedback row. `decision` is null unless the row is a dispute. */
@@ -59,7 +62,7 @@ export function saveAnswer({ database, clock }, feedbackId, { answerText, decisi
  * already has an open one. The caller marks the ride as disputed.
  */
 export function openLateCancellationDispute(context, { id: rideId, userId }) {
-  if (hasOpenDispute(context, rideId)) return;
+  if (hasRideOpenDispute(context, rideId)) return;
   insertFeedback(context, {
     userId,
     rideId,

@@ -7,6 +7,7 @@ import Sqlite from "better-sqlite3";
 
 import { getSuccessBody, signIn } from "../../../../dev/server/api-client.js";
 import { readDatabaseBytes } from "../../../../test/support/database-bytes.js";
+import { completeRide, disputeRide } from "../../../../test/support/feedback-requests.js";
 import { createRidingRider } from "../../../../test/support/ride-requests.js";
 import { createTestBackend } from "../../../../test/support/test-backend.js";
 import { decideProfileRequest } from "../profile-decisions.js";
@@ -30,12 +31,6 @@ function listStoredValues() {
   const bytes = readDatabaseBytes(backend);
   const values = [...Object.values(DETAILS), rider.device.key, PUSH_TOKEN];
   return values.filter((value) => bytes.includes(value));
-}
-
-async function completeRide({ startRide, patchRide }) {
-  const ride = await startRide();
-  await backend.advanceClockBy(10 * MINUTE_MS);
-  await patchRide(ride.id, { state: "completed" });
 }
 
 function insertUsers(count) {
@@ -80,6 +75,24 @@ test("deletion is refused while a closed period is unpaid", async () => {
   await completeRide(debtor);
   await backend.advanceClockTo(AFTER_SETTLEMENT);
   assert.match((await debtor.api.delete("/me")).body.error.message, /You owe .₪8\.00/);
+});
+
+async function disputeSettledRide() {
+  const ride = await completeRide(rider);
+  await backend.advanceClockTo(AFTER_SETTLEMENT);
+  return disputeRide(rider, ride);
+}
+
+test("deletion is refused while a dispute is open", async () => {
+  await disputeSettledRide();
+  const { status, body } = await rider.api.delete("/me");
+  assert.deepEqual([status, body.error.code], [409, "dispute_undecided"]);
+});
+
+test("a decided dispute does not prevent deletion", async () => {
+  const { id } = await disputeSettledRide();
+  await backend.runOffice("disputes", "reject", id, "--reason", "The fare is correct");
+  assert.equal((await rider.api.delete("/me")).status, 204);
 });
 
 test("deletion signs out every phone of the rider", async () => {
