@@ -1,10 +1,7 @@
-import { ApiError } from "../core/errors.js";
 import { PREVIEW_INTERVAL_MS } from "../outside/realtime.js";
-import { PLANNER_BUSY } from "./errors.js";
 import { createPredictionCache } from "./prediction-cache.js";
 import { createWorkerClient } from "./worker-client.js";
 
-export const MAX_PENDING_PLANS = 32;
 // The total time that one plan waits for the feed, over all its requests.
 const FEED_TIMEOUT_MS = 800;
 const MAX_REPLAN_COUNT = 4;
@@ -47,7 +44,7 @@ function waitWithTimeout(promise, timeoutMs) {
 
 /**
  * Returns `planLiveJourneys({ from, to, timestamp, isArriveBy })`, which plans in the worker thread
- * with real-time predictions. It rejects with a 503 when MAX_PENDING_PLANS are in progress.
+ * with real-time predictions.
  */
 export function createLivePlanner(context) {
   const getPredictions = createPredictionCache(context);
@@ -56,13 +53,12 @@ export function createLivePlanner(context) {
     workerData: { dataDirectory: context.config.dataDirectory },
     shutdownSignal: context.shutdownSignal
   });
-  let pendingPlanCount = 0;
 
   /**
    * Plans on the timetable, then replans with the predictions for the stops of that plan. A
    * replan can use other stops, so it repeats until no new predictions appear.
    */
-  async function planWithPredictions(query) {
+  return async function planLiveJourneys(query) {
     const predictions = [];
     const requestedCodes = [];
     let remainingWaitMs = FEED_TIMEOUT_MS;
@@ -83,17 +79,5 @@ export function createLivePlanner(context) {
       journeys = await planInWorker({ ...query, predictions, corridors });
     }
     return journeys;
-  }
-
-  return async function planLiveJourneys(query) {
-    if (pendingPlanCount >= MAX_PENDING_PLANS) {
-      throw new ApiError(PLANNER_BUSY, { retryAfterSeconds: 1 });
-    }
-    pendingPlanCount += 1;
-    try {
-      return await planWithPredictions(query);
-    } finally {
-      pendingPlanCount -= 1;
-    }
   };
 }

@@ -6,6 +6,7 @@ import { UNKNOWN_STOP } from "./errors.js";
 import { addLegFares } from "./journey-fares.js";
 import { serializeJourney } from "./journey-json.js";
 import { createLivePlanner } from "./live-planner.js";
+import { createPlanLimiter } from "./plan-limiter.js";
 
 const positionSchema = z
   .string()
@@ -47,19 +48,23 @@ function resolveEndpoint({ network }, endpoint) {
 
 export function registerPlannerRoutes({ app, context, requireRider }) {
   const planLiveJourneys = createLivePlanner(context);
+  const runPlan = createPlanLimiter();
 
   app.get("/plan", requireRider, async (request, response) => {
     const query = parseRequest(planQuerySchema, { mode: "now", ...request.query });
-    const journeys = await planLiveJourneys({
-      from: resolveEndpoint(context, query.from),
-      to: resolveEndpoint(context, query.to),
-      timestamp: query.time ?? context.clock.now(),
-      isArriveBy: query.mode === "arrive"
-    });
+    const { userId } = request.rider;
+    const journeys = await runPlan(userId, () =>
+      planLiveJourneys({
+        from: resolveEndpoint(context, query.from),
+        to: resolveEndpoint(context, query.to),
+        timestamp: query.time ?? context.clock.now(),
+        isArriveBy: query.mode === "arrive"
+      })
+    );
     const language = getRequestLanguage(request);
     response.json({
       journeys: journeys
-        .map(({ legs }) => addLegFares(context, request.rider.userId, legs))
+        .map(({ legs }) => addLegFares(context, userId, legs))
         .map((legs) => serializeJourney(legs, language))
     });
   });
