@@ -18,7 +18,7 @@ export function formatPhone(phone) {
   return phone.replace(/^\+972(\d{2})(\d{3})(\d{4})$/, "0$1-$2-$3");
 }
 
-export const phoneSchema = z.string().max(MAX_INPUT_LENGTH).transform(parsePhone).pipe(z.string());
+const phoneSchema = z.string().max(MAX_INPUT_LENGTH).transform(parsePhone).pipe(z.string());
 
 const signInCodeSchema = z
   .string()

@@ -24,7 +24,7 @@ const PRIORITY_BY_EVENT_TYPE = {
   reject: 2
 };
 
-export function getExpectedArrival({ startedAt, durationSeconds }) {
+function getExpectedArrival({ startedAt, durationSeconds }) {
   return startedAt + durationSeconds * SECOND_MS;
 }
 

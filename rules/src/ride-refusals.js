@@ -1,7 +1,7 @@
 /** Decides whether a rider may start a ride. The app and the server both call it. */
 import { DAY_MS } from "./time.js";
 
-export const MAX_OFFLINE_MS = 7 * DAY_MS;
+const MAX_OFFLINE_MS = 7 * DAY_MS;
 
 /**
  * Returns the code of the first refusal that applies, or null.

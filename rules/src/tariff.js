@@ -2,7 +2,7 @@ import * as z from "zod";
 
 import { getIsraelDate } from "./time.js";
 
-export const DISCOUNT_PROFILES = ["student", "senior", "youth", "disabled"];
+const DISCOUNT_PROFILES = ["student", "senior", "youth", "disabled"];
 export const PROFILES = ["regular", ...DISCOUNT_PROFILES];
 
 /** No billing period is longer, so a pass of this many days covers a whole period. */

@@ -8,11 +8,11 @@ import { fileURLToPath } from "node:url";
 import { LOOPBACK_HOST, startHttpServer } from "../../dev/server/http-server.js";
 import { loadSecretKey } from "../../dev/server/stack.js";
 
-export const SERVER_PATH = fileURLToPath(new URL("../../backend/server.js", import.meta.url));
+const SERVER_PATH = fileURLToPath(new URL("../../backend/server.js", import.meta.url));
 
 const POLL_INTERVAL_MS = 25;
 
-export async function findFreePort() {
+async function findFreePort() {
   const server = await startHttpServer();
   await server.close();
   return server.port;

@@ -5,7 +5,7 @@ import Sqlite from "better-sqlite3";
 
 import { wrapConnection } from "../core/database.js";
 
-export const NETWORK_FILE_NAME = "network.sqlite";
+const NETWORK_FILE_NAME = "network.sqlite";
 
 /** Bits of `patterns.restrictions`. */
 export const NO_PICKUP = 1;

@@ -11,7 +11,7 @@ export function createElement(tagName, properties, ...children) {
   return element;
 }
 
-export function showToast(message) {
+function showToast(message) {
   getElement("toast").textContent = message;
   clearTimeout(toastTimer);
   toastTimer = setTimeout(() => getElement("toast").replaceChildren(), TOAST_DURATION_MS);

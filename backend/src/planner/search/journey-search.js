@@ -57,7 +57,7 @@ function shortenJourney(schedule, walks, { direction, startTime, search }, resul
 }
 
 /** Yields distinct Pareto-optimal journeys by transit. The first has the best time of all. */
-export function* generateTransitJourneys(schedule, { from, to, direction, time }) {
+function* generateTransitJourneys(schedule, { from, to, direction, time }) {
   const { stopsByRow } = schedule.timetable;
   const walks = {
     originWalks: listAccessWalks(stopsByRow, from),

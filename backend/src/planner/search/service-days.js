@@ -7,7 +7,7 @@ const TIME_ZONE = "Asia/Jerusalem";
  * Returns the timestamp that the GTFS times of `date` count from: noon in Israel minus 12 hours.
  * It differs from midnight on the two dates a year when the UTC offset changes.
  */
-export function getServiceDayStart(date) {
+function getServiceDayStart(date) {
   const [year, month, day] = date.split("-").map(Number);
   return new TZDate(year, month - 1, day, 12, TIME_ZONE).getTime() - 12 * HOUR_MS;
 }
