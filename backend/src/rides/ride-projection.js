@@ -2,9 +2,13 @@ import { insertRide, isRideBillable } from "@kavli/rules/ride-history";
 import { deriveRide } from "@kavli/rules/ride-lifecycle";
 
 import { ensurePeriod, markPeriodChanged } from "../billing/period-store.js";
+import { createRideError } from "./errors.js";
 import { insertRideEvent } from "./event-store.js";
-import { listRidesAffectedFrom, saveRide } from "./ride-store.js";
+import { findRide, listNeighbouringRides, saveRide } from "./ride-store.js";
 import { getFareContext } from "./rider-store.js";
+
+// Bounds the work of one event, which blocks every other request. No real chain is this long.
+const REPRICING_LIMIT = 50;
 
 function hasBillingChange(oldRide, newRide) {
   return (
@@ -16,20 +20,25 @@ function hasBillingChange(oldRide, newRide) {
 
 /** Saves `derivedRide`, and every neighbouring ride whose end or fare it changes. */
 function saveDerivedRide(context, userId, derivedRide) {
-  const oldRides = listRidesAffectedFrom(context, userId, derivedRide.startedAt);
+  const { id, startedAt } = derivedRide;
+  const storedRide = findRide(context, id);
+  const neighbours = listNeighbouringRides(context, { userId, startedAt, id }, REPRICING_LIMIT);
+  const oldRides = storedRide ? [...neighbours, storedRide] : neighbours;
   const oldRidesById = new Map(oldRides.map((ride) => [ride.id, ride]));
-  const periodId =
-    oldRidesById.get(derivedRide.id)?.periodId ??
-    ensurePeriod(context, userId, derivedRide.startedAt);
+  const periodId = storedRide?.periodId ?? ensurePeriod(context, userId, startedAt);
 
   const newRides = insertRide(oldRides, { ...derivedRide, userId, periodId });
-  for (const newRide of newRides) {
+  const changedRides = newRides.filter((ride) => ride !== oldRidesById.get(ride.id));
+  const rideIndex = changedRides.findIndex((ride) => ride.id === id);
+  const repricedRides = changedRides.slice(rideIndex + 1);
+  if (repricedRides.length >= REPRICING_LIMIT) throw createRideError("too_many_changes");
+
+  for (const newRide of changedRides) {
     const oldRide = oldRidesById.get(newRide.id);
-    if (newRide === oldRide) continue;
     saveRide(context, newRide);
     if (hasBillingChange(oldRide, newRide)) markPeriodChanged(context, newRide.periodId);
   }
-  return newRides.find((ride) => ride.id === derivedRide.id);
+  return changedRides[rideIndex];
 }
 
 /**

@@ -89,18 +89,39 @@ export function hasActiveRide(context, userId, timestamp) {
   return latestRide !== undefined && isRideActive(latestRide, timestamp);
 }
 
-/** Returns the rides of `userId` from `fromTime` on, and the latest billable ride before them. */
-export function listRidesAffectedFrom({ database }, userId, fromTime) {
-  return database
-    .all(
-      `SELECT * FROM rides WHERE userId = :userId AND startedAt >= :fromTime
-       UNION ALL
-       SELECT * FROM (
-         SELECT * FROM rides WHERE userId = :userId AND startedAt < :fromTime
-           AND state <> 'cancelled'
-         ORDER BY startedAt DESC, id DESC LIMIT 1
-       )`,
-      { userId, fromTime }
-    )
-    .map(parseRideRow);
+function findPreviousBillableRow(database, rideKey) {
+  return database.get(
+    `SELECT * FROM rides
+     WHERE userId = :userId AND (startedAt, id) < (:startedAt, :id) AND state <> 'cancelled'
+     ORDER BY startedAt DESC, id DESC`,
+    rideKey
+  );
+}
+
+function findNextRow(database, rideKey) {
+  return database.get(
+    `SELECT * FROM rides WHERE userId = :userId AND (startedAt, id) > (:startedAt, :id)
+     ORDER BY startedAt, id`,
+    rideKey
+  );
+}
+
+function listLaterBillableRows(database, { userId, startedAt, id }, limit) {
+  return database.all(
+    `SELECT * FROM rides
+     WHERE userId = :userId AND (startedAt, id) > (:startedAt, :id) AND state <> 'cancelled'
+     ORDER BY startedAt, id LIMIT :limit`,
+    { userId, startedAt, id, limit }
+  );
+}
+
+/**
+ * Returns the rides around `rideKey`, { userId, startedAt, id }: the previous billable ride, the next
+ * ride in any state, and up to `limit` billable rides after that.
+ */
+export function listNeighbouringRides({ database }, rideKey, limit) {
+  const previousRow = findPreviousBillableRow(database, rideKey);
+  const nextRow = findNextRow(database, rideKey);
+  const laterRows = nextRow ? listLaterBillableRows(database, nextRow, limit) : [];
+  return [previousRow, nextRow, ...laterRows].filter(Boolean).map(parseRideRow);
 }

@@ -54,6 +54,33 @@ test("a late ride reprices the transfer after it", async () => {
   assert.equal((await rider.getRide(laterRide.id)).fareAgorot, 650);
 });
 
+/** Returns a rider whose last 50 rides are one transfer chain, started within the last minute. */
+async function createRiderWithLongChain() {
+  const rider = await createOfflineRider();
+  const ages = Array.from({ length: 50 }, (_, index) => (50 - index) * 1000);
+  await rider.syncEvents(...ages.map((ageMs) => rider.signEvent("start", { ageMs })));
+  return rider;
+}
+
+test("an event that would reprice 50 later rides is refused", async () => {
+  const rider = await createRiderWithLongChain();
+  const event = rider.signEvent("start", { tripName: "bus30Km", ageMs: HOUR_MS });
+  assert.deepEqual(listOutcomes(await rider.syncEvents(event)), ["too_many_changes"]);
+});
+
+test("a late ride is billed although 50 rides of another chain follow it", async () => {
+  const rider = await createRiderWithLongChain();
+  const [{ ride }] = await rider.syncEvents(rider.signEvent("start", { ageMs: 2 * HOUR_MS }));
+  assert.equal(ride.fareAgorot, 800);
+});
+
+test("a cancelled ride ends an earlier ride that syncs after it", async () => {
+  const rider = await createOfflineRider();
+  await rider.syncEvents(...signCancelledRide(rider, MINUTE_MS));
+  const [{ ride }] = await rider.syncEvents(rider.signEvent("start", { ageMs: 5 * MINUTE_MS }));
+  assert.equal(ride.state, "completed");
+});
+
 test("of two overlapping rides the later ends the earlier", async () => {
   const rider = await createOfflineRider();
   const laterRide = await rider.startRide();
