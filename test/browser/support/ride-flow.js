@@ -48,7 +48,12 @@ export async function startRide(page, trip) {
 
 /** Goes from a live ticket to Home, ending the ride. */
 export async function endRide(page) {
-  for (const label of ["End ride", "End ride now", "Done"]) await getButton(page, label).click();
+  const confirmButton = getButton(page, "End ride now");
+  await getButton(page, "End ride").click();
+  // Unlike a click, a key press cannot miss a button in a sheet that is still sliding.
+  await confirmButton.press("Enter");
+  await confirmButton.waitFor({ state: "detached" });
+  await getButton(page, "Done").click();
 }
 
 /** Returns the fares that the server holds for `rider`, in time order. */

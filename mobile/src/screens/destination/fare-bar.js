@@ -1,8 +1,11 @@
+import { getValidUntil } from "@kavli/rules/ride-lifecycle";
+import { MINUTE_MS } from "@kavli/rules/time";
 import { memo, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, Easing, ScrollView, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
+import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
 import { ErrorBanner } from "@/components/error-banner";
 import { colors, durations, radii, shadows, spacing } from "@/design/tokens";
@@ -10,9 +13,11 @@ import { useBottomClearance } from "@/hooks/use-bottom-clearance";
 import { useFormat } from "@/hooks/use-format";
 import { useReducedMotion } from "@/hooks/use-reduced-motion";
 import { FareDetails } from "@/screens/ticket/fare-details";
+import { useHasPassed } from "@/screens/ticket/use-has-passed";
 
 const MIN_NAME_WIDTH = 150;
 const ENTRANCE_OFFSET = 120;
+const EXPIRY_MARGIN_MS = MINUTE_MS;
 
 function useEntranceOffset() {
   const isMotionReduced = useReducedMotion();
@@ -34,6 +39,13 @@ function getFareLabel({ quote, currentFareAgorot }, t, { formatPrice }) {
   if (currentFareAgorot === undefined) return t("ride:fare.label");
   if (currentFareAgorot === quote.fareAgorot) return t("ride:fare.sameLabel");
   return t("ride:fare.newLabel", { price: formatPrice(currentFareAgorot) });
+}
+
+/** A ticket's validity follows its destination, so a change to a stop long passed closes it. */
+function ExpiryWarning({ quote }) {
+  const { t } = useTranslation("ride");
+  const hasExpired = useHasPassed(getValidUntil(quote) - EXPIRY_MARGIN_MS);
+  return hasExpired ? <Banner tone="warning" message={t("destination.closesTicket")} /> : null;
 }
 
 const FareSummary = memo(function FareSummary({ quote, rides, currentFareAgorot }) {
@@ -68,6 +80,7 @@ export function FareBar({ quote, rides, currentFareAgorot, errorMessage, onConfi
   return (
     <Animated.View style={[styles.bar, { paddingBottom, transform: [{ translateY }] }]}>
       <FareSummary quote={quote} rides={rides} currentFareAgorot={currentFareAgorot} />
+      {currentFareAgorot !== undefined && <ExpiryWarning quote={quote} />}
       <ErrorBanner error={errorMessage} />
       <Button label={t("destination.confirm")} onPress={onConfirm} />
     </Animated.View>

@@ -35,7 +35,7 @@ export const StopRow = memo(function StopRow(props) {
     isCurrent && t("ride:destination.current"),
     stop.visit > 1 && t("ride:destination.laterVisit"),
     format.formatDistance(trip.distanceKm),
-    stop.town && format.formatName(stop.town)
+    stop.town && stop.town.he !== stop.name.he && format.formatName(stop.town)
   ].filter(Boolean);
   return (
     <Touchable

@@ -1,6 +1,8 @@
 import { useCameraPermissions } from "expo-camera";
 import { useEffect, useState } from "react";
 
+import { getPermissionStatus } from "@/device/permission-status";
+
 /**
  * Asks for the camera once, and checks again whenever `isScreenActive` turns true, as on return from
  * Settings. `status` is "checking", "undetermined", "denied", "unavailable" or "granted".
@@ -8,7 +10,7 @@ import { useEffect, useState } from "react";
 export function useCameraAccess({ isScreenActive, canPrompt }) {
   const [permission, requestPermission, getPermission] = useCameraPermissions({ get: false });
   const [hasFailed, setHasFailed] = useState(false);
-  const permissionStatus = permission?.status ?? "checking";
+  const permissionStatus = permission ? getPermissionStatus(permission) : "checking";
   const shouldPrompt = canPrompt && permissionStatus === "undetermined";
 
   useEffect(() => {

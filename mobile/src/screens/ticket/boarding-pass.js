@@ -26,7 +26,7 @@ function TransferDeadline({ ride }) {
   return <IconText icon={Clock} text={t("fare.transferUntil", { time: formatTime(deadline) })} />;
 }
 
-export function BoardingPass({ ride }) {
+export function BoardingPass({ ride, hasFareDetails }) {
   const { t } = useTranslation("ride");
   const rides = useRecordedRides();
   const isLatestRide = rides.findLast(isRideBillable)?.id === ride.id;
@@ -49,7 +49,7 @@ export function BoardingPass({ ride }) {
       )}
       <View style={styles.details}>
         <TicketFacts ride={ride} />
-        {ride.syncState !== "refused" && (
+        {hasFareDetails && ride.syncState !== "refused" && (
           <FareDetails ride={ride} rides={rides}>
             {isLatestRide && <TransferDeadline ride={ride} />}
           </FareDetails>

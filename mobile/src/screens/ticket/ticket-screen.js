@@ -7,6 +7,7 @@ import { EmptyState } from "@/components/empty-state";
 import { LoadingState } from "@/components/loading-state";
 import { Screen } from "@/components/screen";
 import { spacing } from "@/design/tokens";
+import { useIsFirstRenderDone } from "@/hooks/use-is-first-render-done";
 import { useAreRidesLoaded, useRides, useSyncStatus } from "@/rides/ride-hooks";
 import { BoardingPass } from "@/screens/ticket/boarding-pass";
 import { TicketActions } from "@/screens/ticket/ticket-actions";
@@ -30,6 +31,8 @@ export function TicketScreen() {
   const { t } = useTranslation("ride");
   const { id: rideId } = useLocalSearchParams();
   const ride = useRides().find(({ id }) => id === rideId);
+  // What an inspector needs is drawn first. The rest follows while the screen slides in.
+  const hasDetails = useIsFirstRenderDone();
   if (!ride) {
     return (
       <Screen title={t("ticket.title")}>
@@ -40,8 +43,8 @@ export function TicketScreen() {
   return (
     <Screen hasBack={false} contentStyle={styles.content}>
       <TicketHeader syncState={ride.syncState} />
-      <BoardingPass ride={ride} />
-      <TicketActions ride={ride} />
+      <BoardingPass ride={ride} hasFareDetails={hasDetails} />
+      {hasDetails && <TicketActions ride={ride} />}
     </Screen>
   );
 }

@@ -121,3 +121,13 @@ test("a change of destination shows the new fare before it is confirmed", async 
   expect(screen).toHavePathname(`/ticket/${ride.id}`);
   expect(queryText("₪14.50")).toBeOnTheScreen();
 });
+
+test("a change that would close the ticket warns before it is confirmed", async () => {
+  await renderTicket({ ageMs: 75 * MINUTE_MS, toStopId: "Harbour", durationSeconds: 1800 });
+  await pressButton("Change destination");
+  await advanceTime();
+  await pressRadio("Museum");
+  expect(queryText(/your ticket ends at once/)).toBeNull();
+  await pressRadio("Market");
+  expect(queryText(/your ticket ends at once/)).toBeOnTheScreen();
+});
