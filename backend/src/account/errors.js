@@ -26,7 +26,7 @@ function createDebtMessages(amount) {
   return {
     en: `You owe ${amount}. You can delete your account once it is paid. If your card was declined, add another`,
     he: `נותר חוב של ${amount}. אפשר יהיה למחוק את החשבון לאחר התשלום. אם הכרטיס נדחה, יש להוסיף כרטיס אחר`,
-    ar: `عليك دفع ${amount}. يمكنك حذف حسابك بعد الدفع. إذا رُفضت بطاقتك فأضف بطاقة أخرى`,
+    ar: `عليك دفع ${amount}. يمكنك حذف حسابك بعد الدفع. إذا رُفضت بطاقتك فيُرجى إضافة بطاقة أخرى`,
     ru: `Ваш долг: ${amount}. Аккаунт можно удалить после оплаты. Если карта отклонена, добавьте другую`
   };
 }
@@ -43,7 +43,7 @@ function createRefundMessages(amount) {
 const SETTLING_MESSAGES = {
   en: "Your bill is being settled. Try again in a few minutes",
   he: "החיוב שלך מחושב כעת. אפשר לנסות שוב בעוד כמה דקות",
-  ar: "تجري تسوية فاتورتك الآن. حاول مجددًا بعد بضع دقائق",
+  ar: "تجري تسوية فاتورتك الآن. يُرجى المحاولة مجددًا بعد بضع دقائق",
   ru: "Идёт расчёт по вашему счёту. Повторите через несколько минут"
 };
 

@@ -3,8 +3,8 @@ export const UNAUTHORIZED = {
   code: "unauthorized",
   messages: {
     en: "Sign in again to continue",
-    he: "כדי להמשיך יש להתחבר מחדש",
-    ar: "سجّل الدخول مجددًا للمتابعة",
+    he: "כדי להמשיך יש להיכנס שוב",
+    ar: "يُرجى تسجيل الدخول مجددًا للمتابعة",
     ru: "Чтобы продолжить, войдите снова"
   }
 };
@@ -26,7 +26,7 @@ export const CODE_EXPIRED = {
   messages: {
     en: "This code has expired. Ask for a new one",
     he: "פג תוקף הקוד. אפשר לבקש קוד חדש",
-    ar: "انتهت صلاحية الرمز. اطلب رمزًا جديدًا",
+    ar: "انتهت صلاحية الرمز. يُرجى طلب رمز جديد",
     ru: "Срок действия кода истёк. Запросите новый"
   }
 };
@@ -48,7 +48,7 @@ export const TOO_MANY_CODES = {
   messages: {
     en: "Too many codes were requested. Try again later",
     he: "נשלחו יותר מדי קודים. אפשר לנסות שוב מאוחר יותר",
-    ar: "طُلبت رموز كثيرة. حاول مجددًا لاحقًا",
+    ar: "طُلبت رموز كثيرة. يُرجى المحاولة مجددًا لاحقًا",
     ru: "Запрошено слишком много кодов. Повторите позже"
   }
 };
@@ -59,7 +59,7 @@ export const SMS_UNAVAILABLE = {
   messages: {
     en: "We could not send the text message. Try again shortly",
     he: "לא הצלחנו לשלוח את ההודעה. אפשר לנסות שוב בעוד זמן קצר",
-    ar: "تعذّر إرسال الرسالة. حاول مجددًا بعد قليل",
+    ar: "تعذّر إرسال الرسالة. يُرجى المحاولة مجددًا بعد قليل",
     ru: "Не удалось отправить SMS. Повторите чуть позже"
   }
 };

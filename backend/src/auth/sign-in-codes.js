@@ -24,7 +24,7 @@ const LOCKOUT_MS = 10 * MINUTE_MS;
 const SMS_TEMPLATES = {
   en: (code) => `Your Kavli code is ${code}. Valid for 5 minutes. Do not share it.`,
   he: (code) => `קוד הכניסה שלך לקוולי: ${code}. תקף ל-5 דקות. אין למסור אותו לאיש.`,
-  ar: (code) => `رمز الدخول إلى كافلي: ${code}. صالح لمدة 5 دقائق. لا تشاركه مع أحد.`,
+  ar: (code) => `رمز دخول كافلي: ${code}. صالح لمدة 5 دقائق. يُرجى عدم مشاركته.`,
   ru: (code) => `Код Кавли: ${code}. Действует 5 минут. Никому его не сообщайте.`
 };
 

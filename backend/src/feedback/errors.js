@@ -37,7 +37,7 @@ export const FEEDBACK_MESSAGES_BY_FIELD = {
   text: {
     en: `Write a message of up to ${MAX_FREE_TEXT_LENGTH} characters`,
     he: `יש לכתוב הודעה של עד ${MAX_FREE_TEXT_LENGTH} תווים`,
-    ar: `يرجى كتابة رسالة لا تتجاوز ${MAX_FREE_TEXT_LENGTH} حرف`,
+    ar: `يُرجى كتابة رسالة لا تتجاوز ${MAX_FREE_TEXT_LENGTH} حرف`,
     ru: `Напишите сообщение длиной до ${MAX_FREE_TEXT_LENGTH} символов`
   }
 };

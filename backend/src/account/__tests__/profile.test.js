@@ -50,7 +50,7 @@ test("an invalid ID is refused by field, in the rider's language", async () => {
     { "Accept-Language": "he" }
   );
   assert.deepEqual([status, body.error.field], [400, "nationalId"]);
-  assert.match(body.error.message, /מספר הזהות/);
+  assert.match(body.error.message, /מספר זהות/);
 });
 
 test("choosing the regular profile withdraws the request", async () => {

@@ -100,7 +100,7 @@ describe("sign-in", () => {
     assert.equal((await verifyCode(convertDigits(getLastCode()))).status, 200);
   });
 
-  const SMS_ENDINGS = { en: "share it.", he: "לאיש.", ar: "مع أحد.", ru: "не сообщайте." };
+  const SMS_ENDINGS = { en: "share it.", he: "לאיש.", ar: "عدم مشاركته.", ru: "не сообщайте." };
   for (const [language, ending] of Object.entries(SMS_ENDINGS)) {
     test(`the ${language} text arrives whole in one SMS`, async () => {
       await requestCode({ "Accept-Language": language });

@@ -57,7 +57,7 @@ describe("Profile setup", () => {
   test("refuses an ID with a wrong check digit", async () => {
     const { requests } = await submitSetup({ nationalId: "123456789" });
 
-    expect(screen.getByText(/This ID number is not valid/)).toBeVisible();
+    expect(screen.getByText(/Enter a valid ID number/)).toBeVisible();
     expect(listSavedProfiles(requests)).toEqual([]);
   });
 
