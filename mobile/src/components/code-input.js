@@ -25,8 +25,10 @@ export function CodeInput({
   // The library's handler drops Arabic-Indic digits, and its maxLength truncates "123 456".
   const textInputProps = {
     "aria-label": label,
+    caretHidden: true,
     keyboardAppearance: "dark",
     maxLength: undefined,
+    style: styles.input,
     value,
     onChangeText: (text) => onChange(normalizeDigits(text).replace(/\D/g, "").slice(0, length))
   };
@@ -49,6 +51,8 @@ export function CodeInput({
 }
 
 const styles = StyleSheet.create({
+  // The library's Android input has an opacity of 0, which TalkBack skips.
+  input: { opacity: 0.02, color: "transparent" },
   row: { gap: spacing.sm },
   box: {
     flex: 1,

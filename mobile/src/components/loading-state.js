@@ -24,7 +24,11 @@ export function LoadingState() {
 
   return (
     <CenteredState>
-      <ActivityIndicator aria-label={t("status.loading")} size="large" color={colors.accent} />
+      <ActivityIndicator
+        accessibilityLabel={t("status.loading")}
+        size="large"
+        color={colors.accent}
+      />
       {elapsedMs >= SLOW_THRESHOLD_MS && (
         <>
           <AppText aria-live="polite" color="textMuted" isCentered>

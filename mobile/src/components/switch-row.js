@@ -8,7 +8,8 @@ const TRACK_COLORS = { false: colors.borderStrong, true: gradients.primary[1] };
 export function SwitchRow({ title, value, onValueChange, isDisabled = false, ...rowProps }) {
   const control = (
     <Switch
-      aria-label={title}
+      // React Native does not map `aria-label` on a Switch.
+      accessibilityLabel={title}
       value={value}
       onValueChange={onValueChange}
       disabled={isDisabled}

@@ -5,7 +5,7 @@ import { router } from "expo-router";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/button";
 import { FormTextField } from "@/components/form-text-field";
@@ -33,6 +33,8 @@ function PhoneForm() {
     onError: setError
   });
   const submitForm = handleSubmit(({ phone }) => {
+    // The next screen avoids only a keyboard that opens after it mounts.
+    Keyboard.dismiss();
     if (!codeRequest.isPending) codeRequest.mutate(phone);
   });
 
