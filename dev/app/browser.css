@@ -15,6 +15,11 @@ textarea:focus {
   outline: none;
 }
 
+/* An opening sheet moves the focus to its backdrop. */
+[role="dialog"] [aria-hidden]:focus {
+  outline: none;
+}
+
 /* react-native-web ignores `thumbColor` while a switch is on. */
 div:has(+ input[role="switch"]) {
   background-color: white !important;

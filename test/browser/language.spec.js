@@ -1,28 +1,12 @@
 import { getSampleTrip } from "../../dev/network/sample-trips.js";
 import { expect, test } from "./fixtures.js";
+import { readVisualOrder } from "./support/page-checks.js";
 import { getButton, getVisibleText, startRide } from "./support/ride-flow.js";
 
 async function getTabDirection(page) {
   const firstTab = await page.getByRole("tab").first().boundingBox();
   const lastTab = await page.getByRole("tab").last().boundingBox();
   return firstTab.x < lastTab.x ? "ltr" : "rtl";
-}
-
-/** Returns the visible characters of the text in `locator`, ordered from left to right. */
-function readVisualOrder(locator) {
-  return locator.evaluate(({ firstChild: textNode }) => {
-    const range = new Range();
-    const glyphs = textNode.data.split("").map((character, index) => {
-      range.setStart(textNode, index);
-      range.setEnd(textNode, index + 1);
-      return { character, box: range.getBoundingClientRect() };
-    });
-    return glyphs
-      .filter(({ box }) => box.width > 1)
-      .sort((first, second) => first.box.x - second.box.x)
-      .map(({ character }) => character)
-      .join("");
-  });
 }
 
 test("switching to Hebrew mirrors the layout and keeps the ride and its price", async ({

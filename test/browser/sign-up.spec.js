@@ -45,7 +45,7 @@ test("after a 401, Welcome still offers the live ticket", async ({ app, page, ba
   await rider.api.post("/auth/sign-out");
 
   await app.open();
-  await page.getByRole("button", { name: "Show my ticket" }).click();
+  await page.getByRole("button", { name: "Show ticket" }).click();
   await expect(getInspectionCode(page)).toBeVisible();
 
   await getButton(page, "Back").click();

@@ -15,9 +15,12 @@ test("a submitted survey leaves the list and cannot be submitted again", async (
   await expectAccessiblePage(page);
   await pressButton("Next");
   await page.getByRole("radio", { name: "4 out of 5" }).click();
+  await expectAccessiblePage(page);
   await pressButton("Next");
   await page.getByRole("textbox", { name: "Your answer" }).fill("More night buses");
   await pressButton("Submit");
+  await expect(page.getByRole("heading", { name: "Thank you" })).toBeVisible();
+  await expectAccessiblePage(page);
   await pressButton("Done");
 
   await expect(page.getByRole("button", { name: "Scan to ride" })).toBeVisible();

@@ -1,13 +1,11 @@
-import { LinearGradient } from "expo-linear-gradient";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
+import { PrimaryGradient } from "@/components/primary-gradient";
 import { Touchable } from "@/components/touchable";
-import { colors, gradients, radii, shadows, sizes, spacing, withAlpha } from "@/design/tokens";
+import { colors, radii, shadows, sizes, spacing, withAlpha } from "@/design/tokens";
 
 const LABEL_COLORS = { primary: "white", secondary: "text", ghost: "accent", danger: "danger" };
-const GRADIENT_START = { x: 0, y: 0 };
-const GRADIENT_END = { x: 1, y: 1 };
 
 /** `variant` is "primary" (the screen's one gradient button), "secondary", "ghost" or "danger". */
 export function Button({
@@ -30,12 +28,7 @@ export function Button({
       {...touchableProps}
     >
       {variant === "primary" && (
-        <LinearGradient
-          colors={gradients.primary}
-          start={GRADIENT_START}
-          end={GRADIENT_END}
-          style={[StyleSheet.absoluteFill, styles.button]}
-        />
+        <PrimaryGradient style={[StyleSheet.absoluteFill, styles.button]} />
       )}
       <View style={[styles.content, isCompact && styles.compactContent]}>
         {isLoading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}

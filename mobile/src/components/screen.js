@@ -1,30 +1,11 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { useState } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ScreenHeader } from "@/components/screen-header";
-import { colors, gradients, sizes, spacing } from "@/design/tokens";
+import { ScrollableContent } from "@/components/scrollable-content";
+import { gradients, spacing } from "@/design/tokens";
 import { useBottomClearance } from "@/hooks/use-bottom-clearance";
-import { useRefreshControl } from "@/hooks/use-refresh-control";
-
-function ScrollableContent({ onRefresh, style, children }) {
-  const [isScrolled, setIsScrolled] = useState(false);
-  return (
-    <View style={[styles.scrollFrame, isScrolled && styles.scrolledFrame]}>
-      <ScrollView
-        contentContainerStyle={[styles.scrollContent, style]}
-        indicatorStyle="white"
-        keyboardShouldPersistTaps="handled"
-        refreshControl={useRefreshControl(onRefresh)}
-        scrollEventThrottle={100}
-        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.xs)}
-      >
-        {children}
-      </ScrollView>
-    </View>
-  );
-}
 
 /**
  * The frame of every screen. `footer` stays above the keyboard and the home indicator. A screen
@@ -51,6 +32,7 @@ export function Screen({
         {hasHeader && <ScreenHeader hasBack={hasBack} {...headerProps} />}
         {isScrollable ? (
           <ScrollableContent
+            hasFooter={Boolean(footer)}
             onRefresh={onRefresh}
             style={[styles.content, { paddingBottom }, contentStyle]}
           >
@@ -77,9 +59,6 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  scrollFrame: { flex: 1, borderTopWidth: sizes.hairline, borderColor: "transparent" },
-  scrolledFrame: { borderColor: colors.border },
-  scrollContent: { flexGrow: 1 },
   // With large text the footer scrolls instead of covering the content.
   footer: { flexGrow: 0, maxHeight: "72%" },
   footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md }

@@ -1,6 +1,6 @@
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { ReactNativeModal } from "react-native-modal";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -9,6 +9,7 @@ import { IconButton } from "@/components/icon-button";
 import { IconCircle } from "@/components/icon-circle";
 import { SheetSurface } from "@/components/sheet-surface";
 import { colors, durations, sizes, spacing, toneColors } from "@/design/tokens";
+import { useNarrowWindow } from "@/design/use-narrow-window";
 import { useBottomClearance } from "@/hooks/use-bottom-clearance";
 import { useReducedMotion } from "@/hooks/use-reduced-motion";
 
@@ -31,9 +32,16 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomClearance();
   const durationMs = useReducedMotion() ? REDUCED_MOTION_DURATION_MS : durations.medium;
+  const isNarrow = useNarrowWindow();
+  // The Close button is the accessible equivalent of pressing the backdrop.
+  const backdrop = (
+    <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+  );
   const header = (
     <View style={styles.header}>
-      {icon && <IconCircle icon={icon} color={toneColors[tone]} size={sizes.touchTarget} />}
+      {icon && !isNarrow && (
+        <IconCircle icon={icon} color={toneColors[tone]} size={sizes.touchTarget} />
+      )}
       <AppText role="heading" variant="heading" style={styles.title}>
         {title}
       </AppText>
@@ -45,13 +53,12 @@ export function Sheet({
       aria-label={title}
       isVisible={isVisible}
       onBackButtonPress={onClose}
-      onBackdropPress={onClose}
       onModalHide={onHidden}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
-      backdropColor={colors.scrim}
+      customBackdrop={backdrop}
       backdropOpacity={1}
       deviceHeight={frame.height}
       statusBarTranslucent
@@ -80,6 +87,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   modal: { justifyContent: "flex-end", margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.scrim },
   keyboardArea: { flexShrink: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
   header: { flexDirection: "row", alignItems: "center", gap: spacing.md },

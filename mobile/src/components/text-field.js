@@ -2,10 +2,14 @@ import { useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
 
 import { Field, FieldBox } from "@/components/field";
+import { IconButton } from "@/components/icon-button";
 import { colors, sizes, spacing, typography } from "@/design/tokens";
 import { useDirection } from "@/hooks/use-direction";
 
-/** `isLeftToRight` keeps the character order of numbers and addresses in a right-to-left form. */
+/**
+ * `action` is the { icon, label, onPress } of a button at the end of the field.
+ * `isLeftToRight` keeps the character order of numbers and addresses in a right-to-left form.
+ */
 export function TextField({
   label,
   isLabelHidden,
@@ -13,6 +17,7 @@ export function TextField({
   hint,
   icon,
   trailing,
+  action,
   isLeftToRight = false,
   onFocus,
   onBlur,
@@ -52,6 +57,7 @@ export function TextField({
           {...inputProps}
         />
         {trailing}
+        {action && <IconButton {...action} style={styles.action} />}
       </FieldBox>
     </Field>
   );
@@ -72,5 +78,6 @@ const styles = StyleSheet.create({
   ltr: { textAlign: "left", writingDirection: "ltr" },
   rtl: { textAlign: "right", writingDirection: "rtl" },
   leftToRightContent: { writingDirection: "ltr" },
+  action: { marginEnd: -spacing.md, borderWidth: 0, backgroundColor: "transparent" },
   multiline: { minHeight: sizes.control * 2.5, textAlignVertical: "top" }
 });

@@ -82,6 +82,7 @@ export function createFormatters(language, utcOffsets) {
     getName,
     formatName: (localizedText) => isolateText(getName(localizedText)),
     formatPrice: (agorot) => isolateLeftToRight(formatAgorot(agorot)),
+    formatPercent: (percent) => isolateLeftToRight(`${percent}%`),
     formatPhone: (phone) => isolateLeftToRight(formatPhone(phone)),
     formatCountdown,
     formatDistance,

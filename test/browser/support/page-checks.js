@@ -10,6 +10,23 @@ export async function readQrCode(target) {
   return decodeQrCode(new Uint8ClampedArray(data), width, height)?.data ?? null;
 }
 
+/** Returns the visible characters of the one-line text in `locator`, ordered from left to right. */
+export function readVisualOrder(locator) {
+  return locator.evaluate(({ firstChild: textNode }) => {
+    const range = new Range();
+    const glyphs = textNode.data.split("").map((character, index) => {
+      range.setStart(textNode, index);
+      range.setEnd(textNode, index + 1);
+      return { character, box: range.getBoundingClientRect() };
+    });
+    return glyphs
+      .filter(({ box }) => box.width > 1)
+      .sort((first, second) => first.box.x - second.box.x)
+      .map(({ character }) => character)
+      .join("");
+  });
+}
+
 /** Returns axe's serious and critical violations on `page`, one entry an element. */
 export async function findAccessibilityViolations(page) {
   await page.evaluate(axe.source);

@@ -38,8 +38,8 @@ export function AccountScreen() {
       <LanguagePicker />
       <Card isList>
         <LinkRow route="/settings/help" icon={LifeBuoy} title={t("help.title")} />
-        <LinkRow route="/feedback" icon={NOTICE_ICONS.reply} title={t("menu.feedback")} />
-        <LinkRow route="/surveys" icon={NOTICE_ICONS.survey} title={t("menu.surveys")} />
+        <LinkRow route="/feedback" icon={NOTICE_ICONS.reply} title={t("feedback:list.title")} />
+        <LinkRow route="/surveys" icon={NOTICE_ICONS.survey} title={t("surveys:list.title")} />
       </Card>
       <Card isList>
         <SignOutRow />

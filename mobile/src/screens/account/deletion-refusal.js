@@ -5,6 +5,13 @@ import { Banner } from "@/components/banner";
 import { QueryState } from "@/components/query-state";
 import { useRideEngine } from "@/rides/ride-hooks";
 
+function getActionProps(refusal, t) {
+  if (refusal.code === "dispute_undecided") {
+    return { actionLabel: t("deletion.openFeedback"), onAction: () => router.push("/feedback") };
+  }
+  return { actionLabel: t("deletion.openTrips"), onAction: () => router.dismissTo("/trips") };
+}
+
 /** Says what prevents the deletion, if anything does, and links to where it can be resolved. */
 export function DeletionRefusal({ activeRide, hasPendingEvents, refusalQuery }) {
   const { t } = useTranslation("account");
@@ -16,7 +23,7 @@ export function DeletionRefusal({ activeRide, hasPendingEvents, refusalQuery }) 
       <Banner
         {...bannerProps}
         message={t("deletion.activeRide")}
-        actionLabel={t("deletion.openTicket")}
+        actionLabel={t("common:actions.showTicket")}
         onAction={() => router.navigate(`/ticket/${activeRide.id}`)}
       />
     );
@@ -35,12 +42,7 @@ export function DeletionRefusal({ activeRide, hasPendingEvents, refusalQuery }) 
     <QueryState query={refusalQuery}>
       {(refusal) =>
         refusal && (
-          <Banner
-            {...bannerProps}
-            message={refusal.message}
-            actionLabel={t("deletion.openTrips")}
-            onAction={() => router.dismissTo("/trips")}
-          />
+          <Banner {...bannerProps} message={refusal.message} {...getActionProps(refusal, t)} />
         )
       }
     </QueryState>

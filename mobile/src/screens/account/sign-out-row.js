@@ -4,9 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/banner";
 import { ConfirmSheet } from "@/components/confirm-sheet";
+import { DirectionalIcon } from "@/components/directional-icon";
 import { ListRow } from "@/components/list-row";
 import { useSignOut } from "@/hooks/use-sign-out";
 import { useActiveRide, usePendingEventCount, useRideEngine } from "@/rides/ride-hooks";
+
+const SignOutIcon = (iconProps) => <DirectionalIcon icon={LogOut} {...iconProps} />;
 
 export function SignOutRow() {
   const { t } = useTranslation("account");
@@ -24,14 +27,14 @@ export function SignOutRow() {
   return (
     <>
       <ListRow
-        icon={LogOut}
+        icon={SignOutIcon}
         title={t("signOut.action")}
         hasChevron={false}
         onPress={openConfirmation}
       />
       <ConfirmSheet
         isVisible={isConfirming}
-        icon={LogOut}
+        icon={SignOutIcon}
         title={t("signOut.title")}
         message={t("signOut.message")}
         confirmLabel={t("signOut.confirm")}

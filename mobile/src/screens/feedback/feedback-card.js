@@ -1,4 +1,3 @@
-import { isolateText } from "@kavli/rules/languages";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -7,6 +6,7 @@ import { Card } from "@/components/card";
 import { StatusPill } from "@/components/status-pill";
 import { colors, radii, spacing } from "@/design/tokens";
 import { useFormat } from "@/hooks/use-format";
+import { isolateLines } from "@/i18n/isolate-lines";
 
 const TONE_BY_OUTCOME = {
   open: "info",
@@ -15,9 +15,6 @@ const TONE_BY_OUTCOME = {
   cancelled: "success",
   rejected: "neutral"
 };
-
-/** Isolates each line, because a line break ends a bidi isolate. */
-const isolateLines = (text) => text.split("\n").map(isolateText).join("\n");
 
 /** A rider's message or dispute, with the operator's answer once there is one. */
 export function FeedbackCard({ feedback, children }) {

@@ -55,7 +55,9 @@ function RideRow({ leg, liveUntil }) {
     <View style={styles.ride}>
       <ListRow
         leading={<LineBadge mode={leg.mode} number={leg.lineNumber} />}
-        title={leg.headsign ? t("leg.towards", { headsign: isolateText(leg.headsign) }) : modeName}
+        title={
+          leg.headsign ? t("common:towards", { headsign: isolateText(leg.headsign) }) : modeName
+        }
         subtitle={isolateText(leg.operatorName)}
         style={styles.rideHeader}
       />

@@ -5,6 +5,7 @@ import { Banner } from "@/components/banner";
 import { useFormat } from "@/hooks/use-format";
 import { useDismissNotice, useNotices } from "@/hooks/use-notices";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
+import { isolateLines } from "@/i18n/isolate-lines";
 import { NOTICE_ICONS } from "@/screens/notices/notice-icons";
 
 const MAX_VISIBLE_NOTICES = 3;
@@ -30,7 +31,7 @@ export function NoticeList() {
       tone={kind === "card" ? "warning" : "info"}
       icon={NOTICE_ICONS[kind]}
       title={getName(title)}
-      message={getName(body)}
+      message={isolateLines(getName(body))}
       actionLabel={link && (kind === "card" ? t("notices.updateCard") : t("notices.open"))}
       onAction={() => router.navigate(link)}
       onDismiss={() => dismissNotice(id)}

@@ -13,6 +13,7 @@ import { ErrorBanner } from "@/components/error-banner";
 import { ListRow } from "@/components/list-row";
 import { Screen } from "@/components/screen";
 import { colors } from "@/design/tokens";
+import { useNarrowWindow } from "@/design/use-narrow-window";
 import { goBack } from "@/navigation/go-back";
 import { CardIllustration } from "@/screens/onboarding/card-illustration";
 import { useCardEntry } from "@/screens/onboarding/use-card-entry";
@@ -23,6 +24,7 @@ function leaveAfterSuccess(sessionState) {
 
 export function AddCardScreen() {
   const { t } = useTranslation("onboarding");
+  const isNarrow = useNarrowWindow();
   const cardEntry = useCardEntry();
   const isCardMissing = cardEntry.isSuccess && cardEntry.data !== "succeeded";
   const footer = (
@@ -40,7 +42,7 @@ export function AddCardScreen() {
   );
   return (
     <Screen title={t("card.title")} footer={footer} contentStyle={styles.content}>
-      <CardIllustration />
+      {!isNarrow && <CardIllustration />}
       <AppText color="textSoft" isCentered>
         {t("card.subtitle")}
       </AppText>

@@ -1,20 +1,14 @@
-import { LinearGradient } from "expo-linear-gradient";
 import Nfc from "lucide-react-native/icons/nfc";
 import { StyleSheet, View } from "react-native";
 
-import { colors, gradients, radii, shadows, sizes, spacing, withAlpha } from "@/design/tokens";
+import { PrimaryGradient } from "@/components/primary-gradient";
+import { colors, radii, shadows, sizes, spacing, withAlpha } from "@/design/tokens";
 
 const NUMBER_GROUP_COUNT = 4;
 
 export function CardIllustration() {
   return (
-    <LinearGradient
-      aria-hidden
-      colors={gradients.primary}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={styles.card}
-    >
+    <PrimaryGradient aria-hidden style={styles.card}>
       <View style={styles.row}>
         <View style={styles.chip} />
         <Nfc size={sizes.iconLarge} color={colors.white} />
@@ -24,7 +18,7 @@ export function CardIllustration() {
           <View key={index} style={styles.numberGroup} />
         ))}
       </View>
-    </LinearGradient>
+    </PrimaryGradient>
   );
 }
 

@@ -19,7 +19,7 @@ export function ExpiredSessionNotice() {
           <ListRow
             icon={Ticket}
             iconColor={modeColors[activeRide.mode]}
-            title={t("welcome.showTicket")}
+            title={t("common:actions.showTicket")}
             subtitle={t("welcome.ticketValid")}
             onPress={() => router.push(`/ticket/${activeRide.id}`)}
           />

@@ -1,16 +1,14 @@
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
+import { Keyboard } from "react-native";
 
-import { IconButton } from "@/components/icon-button";
 import { TextField } from "@/components/text-field";
-import { spacing } from "@/design/tokens";
 import { useFormat } from "@/hooks/use-format";
 import { StopSuggestions } from "@/screens/plan/stop-suggestions";
 
 const MAX_SEARCH_LENGTH = 80;
 
 /** The origin or destination `field` from `useEndpoints`, with matching stops while it is typed in. */
-export function EndpointField({ field: { input, setInput }, action, ...textFieldProps }) {
+export function EndpointField({ field: { input, setInput }, ...textFieldProps }) {
   const { t } = useTranslation("plan");
   const { getName } = useFormat();
   const searchText = input.text?.trim();
@@ -30,14 +28,9 @@ export function EndpointField({ field: { input, setInput }, action, ...textField
         maxLength={MAX_SEARCH_LENGTH}
         returnKeyType="search"
         selectTextOnFocus
-        trailing={<IconButton {...action} style={styles.action} />}
         {...textFieldProps}
       />
       {Boolean(searchText) && <StopSuggestions searchText={searchText} onSelect={selectStop} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { marginEnd: -spacing.md, borderWidth: 0, backgroundColor: "transparent" }
-});

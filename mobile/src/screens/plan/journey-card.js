@@ -1,6 +1,5 @@
 import { isolateText } from "@kavli/rules/languages";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -8,10 +7,27 @@ import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
 import { DirectionalIcon } from "@/components/directional-icon";
 import { LineBadge } from "@/components/line-badge";
-import { sizes, spacing } from "@/design/tokens";
+import { MODE_ICONS } from "@/components/mode-icons";
+import { modeColors, sizes, spacing } from "@/design/tokens";
 import { useFormat } from "@/hooks/use-format";
 import { JourneySummary } from "@/screens/plan/journey-summary";
 import { LiveMarker } from "@/screens/plan/live-marker";
+
+function LegSymbol({ leg, isFirst }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.leg}>
+      {!isFirst && <DirectionalIcon icon={ChevronRight} size={sizes.iconSmall} />}
+      {leg.mode === "walk" ? (
+        <View accessible role="img" aria-label={t("common:modes.walk")}>
+          <MODE_ICONS.walk size={sizes.iconSmall} color={modeColors.walk} />
+        </View>
+      ) : (
+        <LineBadge mode={leg.mode} number={leg.lineNumber} size="small" />
+      )}
+    </View>
+  );
+}
 
 export function JourneyCard({ journey, liveUntil, onPress }) {
   const { t } = useTranslation("plan");
@@ -26,10 +42,7 @@ export function JourneyCard({ journey, liveUntil, onPress }) {
       <JourneySummary journey={journey} />
       <View style={styles.legs}>
         {journey.legs.map((leg, index) => (
-          <Fragment key={index}>
-            {index > 0 && <DirectionalIcon icon={ChevronRight} size={sizes.iconSmall} />}
-            <LineBadge mode={leg.mode} number={leg.lineNumber} size="small" />
-          </Fragment>
+          <LegSymbol key={index} leg={leg} isFirst={index === 0} />
         ))}
       </View>
       {firstRideLeg && (
@@ -60,6 +73,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.sm,
     columnGap: spacing.xxs
   },
+  leg: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
   departure: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   departureText: { flex: 1 }
 });

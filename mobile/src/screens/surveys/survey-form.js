@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
   },
   filledSegment: { backgroundColor: colors.accent },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  action: { flexGrow: 1, minWidth: "45%" }
+  action: { flexGrow: 1, flexBasis: "45%" }
 });

@@ -19,13 +19,13 @@ function getPassSavingAgorot(period, bestPass) {
 
 function PassList({ bestPass, isApplied }) {
   const { t } = useTranslation("trips");
-  const { language, formatPrice, formatWeekdayDate } = useFormat();
+  const { language, formatPercent, formatPrice, formatWeekdayDate } = useFormat();
 
   function describePass({ days, startsOn, discountPercent }) {
     const validity =
       days === MONTHLY_PASS_DAYS ? t("bill.wholePeriod") : formatWeekdayDate(startsOn);
     if (discountPercent === 0) return validity;
-    return `${validity} · ${t("bill.discount", { percent: discountPercent })}`;
+    return `${validity} · ${t("common:discount", { percent: formatPercent(discountPercent) })}`;
   }
 
   return (

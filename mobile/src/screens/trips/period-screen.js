@@ -46,7 +46,7 @@ function PeriodHeader({ detail: { period, rides, charges, bestPass, balanceAgoro
       {hasPendingRides && <Banner tone="warning" message={t("period.pendingRides")} />}
       <PeriodBill period={period} bestPass={bestPass} />
       <PeriodCharges period={period} charges={charges} balanceAgorot={balanceAgorot} />
-      <Section title={t("rideCount", { count: rides.length })} />
+      <Section title={t("common:rideCount", { count: rides.length })} />
     </View>
   );
 }
@@ -57,7 +57,7 @@ export function PeriodScreen() {
   const query = usePeriodDetail(id);
   const format = useFormat();
   const now = useNow(MINUTE_MS);
-  const paddingBottom = useBottomClearance({ isTab: false });
+  const paddingBottom = useBottomClearance();
   const period = query.data?.period;
   return (
     <Screen

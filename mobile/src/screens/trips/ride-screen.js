@@ -33,7 +33,7 @@ function RideLinks({ ride }) {
       {ride.state === "active" && (
         <ListRow
           icon={Ticket}
-          title={t("ride.showTicket")}
+          title={t("common:actions.showTicket")}
           onPress={() => router.push(`/ticket/${ride.id}`)}
         />
       )}
@@ -64,8 +64,8 @@ function RideReports({ rideId }) {
 function DisputeNote({ ride, now }) {
   const { t } = useTranslation("trips");
   const { formatDateTime } = useFormat();
-  if (ride.syncState === "pending") return <Banner tone="warning" message={t("ride.pending")} />;
-  if (ride.syncState === "refused") return <Banner tone="danger" message={t("ride.refused")} />;
+  if (ride.syncState === "pending") return <Banner message={t("ride.pending")} />;
+  if (ride.syncState === "refused") return <Banner tone="warning" message={t("ride.refused")} />;
 
   const eligibility = getDisputeEligibility(ride, now);
   if (eligibility === "locked") {

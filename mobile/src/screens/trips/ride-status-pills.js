@@ -9,8 +9,8 @@ const TONE_BY_STATUS = {
   active: "success",
   cancelled: "neutral",
   disputed: "info",
-  pending: "warning",
-  refused: "danger"
+  pending: "info",
+  refused: "warning"
 };
 
 /** Marks a ride's state and its sync state. A completed ride that is synced has no mark. */

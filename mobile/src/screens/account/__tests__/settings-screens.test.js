@@ -108,7 +108,7 @@ describe("help", () => {
     await renderScreen(<HelpScreen />);
     await pressButton("Can I pay with no signal?");
 
-    expect(screen.getByText(/at least once in 7 days/)).toBeVisible();
+    expect(screen.getByText(/at least once every 7 days/)).toBeVisible();
   });
 
   test("the composer opens with the support address", async () => {
@@ -142,6 +142,15 @@ describe("deletion", () => {
     await pressButton("See your bill");
 
     expect(screen).toHavePathname("/trips");
+  });
+
+  test("a refusal for an undecided dispute links to the rider's feedback", async () => {
+    const refusal = { code: "dispute_undecided", message: "Under review" };
+    await renderScreen(<DeleteAccountScreen />, { api: { "GET /me/deletion": { refusal } } });
+    await advanceTime(100);
+    await pressButton("See your dispute");
+
+    expect(screen).toHavePathname("/feedback");
   });
 
   test("it is disabled while the server is unreachable", async () => {

@@ -66,7 +66,7 @@ test("the same stop at both ends shows an error", async () => {
   await renderPlanScreen();
   await selectStop("From", "Rabin Square");
   await selectStop("To", "Rabin Square");
-  expect(screen.getByText("Choose a destination other than where you start")).toBeOnTheScreen();
+  expect(screen.getByText("The start and the destination are the same")).toBeOnTheScreen();
 });
 
 test("a timetable departure has no live marker", async () => {
