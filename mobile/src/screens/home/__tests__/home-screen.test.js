@@ -18,7 +18,9 @@ function expectTotals(pattern) {
 }
 
 async function startRideAndOpenHome(api) {
-  await renderRideApp({ url: `/v/${FIRST_CODE}`, api });
+  const { routes } = await renderRideApp({ url: `/v/${FIRST_CODE}`, api });
+  // The fixed standing would answer without the new ride.
+  delete routes["GET /standing"];
   await pressRadio("Market");
   await pressButton("Confirm");
   await pressButton("Back");
