@@ -1,13 +1,13 @@
 import { isolateLeftToRight } from "@kavli/rules/languages";
 import { formatAgorot } from "@kavli/rules/money";
 import { getPassName } from "@kavli/rules/pass-names";
+import { formatDisplayDate } from "@kavli/rules/time";
 
 import { findUser } from "../account/user-store.js";
 import { queueMail } from "../notices/mail-queue.js";
 import { createNotice } from "../notices/notices.js";
 import { STATEMENT_TEXTS } from "./statement-texts.js";
 
-const formatDate = (date) => `${date.slice(8)}.${date.slice(5, 7)}.${date.slice(0, 4)}`;
 const formatAmountLine = (label, agorot) => `${label}: ${isolateLeftToRight(formatAgorot(agorot))}`;
 
 function listPassLines({ bestPass, payPerRideAgorot }, language) {
@@ -15,7 +15,7 @@ function listPassLines({ bestPass, payPerRideAgorot }, language) {
   const texts = STATEMENT_TEXTS[language];
   const lines = bestPass.passes.map((pass) => {
     const discount = pass.discountPercent ? ` (${texts.formatDiscount(pass.discountPercent)})` : "";
-    const label = `- ${formatDate(pass.startsOn)} ${getPassName(pass, language)}${discount}`;
+    const label = `- ${formatDisplayDate(pass.startsOn)} ${getPassName(pass, language)}${discount}`;
     return formatAmountLine(label, pass.agorot);
   });
   const { uncoveredAgorot } = bestPass;
@@ -36,7 +36,7 @@ function listTotalLines({ payPerRideAgorot, optimalAgorot, chargedAgorot }, text
 }
 
 const formatDateRange = ({ start, end }) =>
-  isolateLeftToRight(`${formatDate(start)} – ${formatDate(end)}`);
+  isolateLeftToRight(`${formatDisplayDate(start)} – ${formatDisplayDate(end)}`);
 
 function formatStatement(period, statement, language) {
   const texts = STATEMENT_TEXTS[language];
