@@ -26,6 +26,8 @@ export function CodeInput({
   const textInputProps = {
     "aria-label": label,
     caretHidden: true,
+    // OtpInput ignores `setValue` while its own `disabled` prop is set.
+    editable: !isDisabled,
     keyboardAppearance: "dark",
     maxLength: undefined,
     style: styles.input,
@@ -36,14 +38,16 @@ export function CodeInput({
     <OtpInput
       ref={inputRef}
       numberOfDigits={length}
-      disabled={isDisabled}
       focusColor={colors.accent}
       textInputProps={textInputProps}
       textProps={{ maxFontSizeMultiplier: 1.4 }}
       theme={{
         containerStyle: [styles.row, LEFT_TO_RIGHT],
-        pinCodeContainerStyle: [styles.box, hasError && styles.invalidBox],
-        disabledPinCodeContainerStyle: styles.disabledBox,
+        pinCodeContainerStyle: [
+          styles.box,
+          hasError && styles.invalidBox,
+          isDisabled && styles.disabledBox
+        ],
         pinCodeTextStyle: styles.digit
       }}
     />

@@ -72,16 +72,27 @@ describe.each(LANGUAGES.filter((language) => language !== "en"))("%s and English
   });
 });
 
-test("every key in the source exists", () => {
-  const missingKeys = fs
+function readSources() {
+  return fs
     .readdirSync(SOURCE_DIRECTORY, { recursive: true })
     .filter((fileName) => fileName.endsWith(".js") && !fileName.includes("__tests__"))
-    .flatMap((fileName) => {
-      const source = fs.readFileSync(path.join(SOURCE_DIRECTORY, fileName), "utf8");
-      return findMissingKeys(source).map((key) => `${fileName}: ${key}`);
-    });
+    .map((fileName) => fs.readFileSync(path.join(SOURCE_DIRECTORY, fileName), "utf8"));
+}
 
-  expect(missingKeys).toEqual([]);
+test("every key in the source exists", () => {
+  expect(readSources().flatMap(findMissingKeys)).toEqual([]);
+});
+
+test("every key is used", () => {
+  const source = readSources().join("\n");
+  const literalKeys = listMatches(source, /"(?:\w+:)?([\w.]+)"/g);
+  // app.config.cjs reads the "permissions." texts when it builds the app.
+  const keyPrefixes = ["permissions.", ...listMatches(source, /`(?:\w+:)?([\w.]+\.)\${/g)];
+  const isUsed = (key) =>
+    literalKeys.includes(key) || keyPrefixes.some((prefix) => key.startsWith(prefix));
+  const keys = NAMESPACES.flatMap((namespace) => listBaseKeys("en", namespace));
+
+  expect(keys.filter((key) => !isUsed(key))).toEqual([]);
 });
 
 test("every mode and profile has a name", () => {

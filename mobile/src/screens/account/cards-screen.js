@@ -1,4 +1,3 @@
-import { isolateLeftToRight } from "@kavli/rules/languages";
 import { router } from "expo-router";
 import CreditCard from "lucide-react-native/icons/credit-card";
 import Plus from "lucide-react-native/icons/plus";
@@ -7,24 +6,21 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
-import { ConfirmSheet } from "@/components/confirm-sheet";
 import { EmptyState } from "@/components/empty-state";
 import { QueryState } from "@/components/query-state";
 import { Screen } from "@/components/screen";
-import { useCards, useRemoveCard } from "@/hooks/use-cards";
+import { useCards } from "@/hooks/use-cards";
 import { PaymentCard } from "@/screens/account/payment-card";
+import { RemoveCardSheet } from "@/screens/account/remove-card-sheet";
 
 export function CardsScreen() {
   const { t } = useTranslation("account");
   const cardsQuery = useCards();
-  const removeCard = useRemoveCard();
   // The card stays selected while its sheet closes, so that the title does not change.
   const [selectedCard, setSelectedCard] = useState(null);
   const [isConfirming, setIsConfirming] = useState(false);
-  const closeConfirmation = () => setIsConfirming(false);
 
   function openConfirmation(card) {
-    removeCard.reset();
     setSelectedCard(card);
     setIsConfirming(true);
   }
@@ -54,17 +50,10 @@ export function CardsScreen() {
         )}
       </QueryState>
       {selectedCard && (
-        <ConfirmSheet
-          isDestructive
+        <RemoveCardSheet
+          card={selectedCard}
           isVisible={isConfirming}
-          icon={CreditCard}
-          title={t("cards.removeTitle", { name: isolateLeftToRight(selectedCard.brandLast4) })}
-          message={t("cards.removeMessage")}
-          confirmLabel={t("cards.removeConfirm")}
-          isLoading={removeCard.isPending}
-          error={removeCard.error}
-          onConfirm={() => removeCard.mutate(selectedCard.id, { onSuccess: closeConfirmation })}
-          onClose={closeConfirmation}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </Screen>

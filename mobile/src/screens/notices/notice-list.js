@@ -32,7 +32,7 @@ export function NoticeList() {
       icon={NOTICE_ICONS[kind]}
       title={getName(title)}
       message={isolateLines(getName(body))}
-      actionLabel={link && (kind === "card" ? t("notices.updateCard") : t("notices.open"))}
+      actionLabel={link && (kind === "card" ? t("common:actions.addCard") : t("notices.open"))}
       onAction={() => router.navigate(link)}
       onDismiss={() => dismissNotice(id)}
     />

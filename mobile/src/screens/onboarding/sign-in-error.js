@@ -26,11 +26,15 @@ export function SignInErrorBanner({ error, retryDelayMs }) {
   const { formatCountdown, formatError } = useFormat();
   if (!error) return null;
 
+  const triesLeft = error.details?.triesLeft;
+
   function getDetailText() {
     if (retryDelayMs > 0) return t("retryIn", { time: formatCountdown(retryDelayMs) });
-    const count = error.details?.triesLeft;
-    return count === undefined ? undefined : t("verify.remainingAttempts", { count });
+    return triesLeft === undefined
+      ? undefined
+      : t("verify.remainingAttempts", { count: triesLeft });
   }
 
-  return <Banner tone="danger" title={formatError(error)} message={getDetailText()} />;
+  const title = triesLeft === 0 ? t("verify.locked") : formatError(error);
+  return <Banner tone="danger" title={title} message={getDetailText()} />;
 }

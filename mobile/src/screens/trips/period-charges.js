@@ -10,6 +10,7 @@ import { Section } from "@/components/section";
 import { StatusPill } from "@/components/status-pill";
 import { spacing } from "@/design/tokens";
 import { useFormat } from "@/hooks/use-format";
+import { getChargeStatus } from "@/screens/trips/charge-status";
 
 const TONE_BY_STATUS = {
   pending: "warning",
@@ -17,11 +18,6 @@ const TONE_BY_STATUS = {
   failed: "danger",
   voided: "neutral"
 };
-
-function getChargeStatus({ state, isVoided, nextAttemptAt }) {
-  if (isVoided) return "voided";
-  return nextAttemptAt ? "retrying" : state;
-}
 
 function ChargeRow({ charge }) {
   const { t } = useTranslation("trips");

@@ -15,6 +15,7 @@ import { useBottomClearance } from "@/hooks/use-bottom-clearance";
 import { useFormat } from "@/hooks/use-format";
 import { usePeriodDetail } from "@/hooks/use-trips";
 import { useNow, useRides, useUtcOffsets } from "@/rides/ride-hooks";
+import { getChargeStatus } from "@/screens/trips/charge-status";
 
 import { PeriodBill } from "./period-bill";
 import { PeriodCharges } from "./period-charges";
@@ -33,9 +34,11 @@ function useHasPendingRides(period) {
 function PeriodHeader({ detail: { period, rides, charges, bestPass, balanceAgorot } }) {
   const { t } = useTranslation("trips");
   const hasPendingRides = useHasPendingRides(period);
+  const hasFailedPayment =
+    period.state === "failed" || charges.some((charge) => getChargeStatus(charge) === "failed");
   return (
     <View style={styles.header}>
-      {period.state === "failed" && balanceAgorot > 0 && (
+      {hasFailedPayment && balanceAgorot > 0 && (
         <Banner
           tone="danger"
           message={t("period.paymentFailed")}

@@ -1,5 +1,5 @@
 import * as MailComposer from "expo-mail-composer";
-import { fireEvent, screen } from "expo-router/testing-library";
+import { fireEvent, screen, within } from "expo-router/testing-library";
 import { Linking } from "react-native";
 
 import { CardsScreen } from "@/screens/account/cards-screen";
@@ -48,7 +48,7 @@ describe("profile", () => {
 });
 
 describe("cards", () => {
-  test("a refused removal shows the server's reason", async () => {
+  async function removeCardWithBalance() {
     const api = {
       "GET /cards": { cards: [CARD] },
       "DELETE /cards/1": respondWithError(409, "replacement_card_required", "Add another card")
@@ -56,6 +56,19 @@ describe("cards", () => {
     await renderScreen(<CardsScreen />, { api });
     await pressButton(/Remove .Visa 4242/);
     await pressButton("Remove card");
+  }
+
+  test("a refused removal leads to Add card", async () => {
+    await removeCardWithBalance();
+    fireEvent.press(
+      within(screen.getAllByLabelText(/Remove .Visa 4242.\?/)[0]).getByLabelText("Add card")
+    );
+
+    expect(screen).toHavePathname("/add-card");
+  });
+
+  test("a refused removal shows the server's reason", async () => {
+    await removeCardWithBalance();
 
     expect(screen.getByText("Add another card")).toBeOnTheScreen();
   });

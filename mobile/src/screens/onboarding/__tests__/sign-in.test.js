@@ -106,6 +106,18 @@ describe("the code screen", () => {
     expect(screen.getByLabelText("Sign-in code")).toBeEnabled();
   });
 
+  test("names the cause of a lockout", async () => {
+    await submitCode("123456", rejectCode({ triesLeft: 0, retryAfterSeconds: 600 }));
+
+    expect(screen.getByText("Too many wrong codes")).toBeVisible();
+  });
+
+  test("empties the boxes when a lockout starts", async () => {
+    await submitCode("123456", rejectCode({ triesLeft: 0, retryAfterSeconds: 600 }));
+
+    expect(screen.queryByText("6")).toBeNull();
+  });
+
   test("offers a new code after 30 seconds", async () => {
     const { requests } = await submitCode("1", failWithNetworkError);
     expect(screen.queryByRole("button", { name: "Send a new code" })).toBeNull();

@@ -134,6 +134,12 @@ describe("Period detail", () => {
     expect(await screen.findByText("Refund due")).toBeOnTheScreen();
   });
 
+  test("a charge with no retry left leads to Add card while the period is open", async () => {
+    await renderPeriod({ charges: [{ ...CHARGE, state: "failed" }] });
+    await pressButton("Add card");
+    expect(screen).toHavePathname("/add-card");
+  });
+
   test("an unpaid period leads to Add card", async () => {
     await renderPeriod({ state: "failed" });
     await pressButton("Add card");
