@@ -17,10 +17,9 @@ import { Screen } from "@/components/screen";
 import { useSendFeedback } from "@/hooks/use-feedback";
 import { useFormat } from "@/hooks/use-format";
 import { useNow } from "@/rides/ride-hooks";
+import { FreeTextField } from "@/screens/feedback/free-text-field";
+import { SentScreen } from "@/screens/feedback/sent-screen";
 import { RideSummary } from "@/screens/trips/ride-row";
-
-import { FreeTextField } from "./free-text-field";
-import { SentScreen } from "./sent-screen";
 
 /** The form for a message to the operator, about `ride` if it is given. */
 export function FeedbackForm({ ride }) {

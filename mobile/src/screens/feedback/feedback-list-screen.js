@@ -10,8 +10,7 @@ import { RefreshableList } from "@/components/refreshable-list";
 import { Screen } from "@/components/screen";
 import { spacing } from "@/design/tokens";
 import { useFeedback } from "@/hooks/use-feedback";
-
-import { FeedbackCard } from "./feedback-card";
+import { FeedbackCard } from "@/screens/feedback/feedback-card";
 
 function FeedbackItem({ feedback }) {
   const { t } = useTranslation("feedback");

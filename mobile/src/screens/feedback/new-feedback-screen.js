@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 import { QueryState } from "@/components/query-state";
 import { Screen } from "@/components/screen";
 import { useRideDetail } from "@/hooks/use-trips";
-
-import { FeedbackForm } from "./feedback-form";
+import { FeedbackForm } from "@/screens/feedback/feedback-form";
 
 function RideFeedbackForm({ rideId }) {
   const { t } = useTranslation("feedback");

@@ -11,8 +11,7 @@ import { DiscardGuard } from "@/components/discard-guard";
 import { ErrorBanner } from "@/components/error-banner";
 import { Screen } from "@/components/screen";
 import { colors, radii, spacing } from "@/design/tokens";
-
-import { AnswerField } from "./answer-field";
+import { AnswerField } from "@/screens/surveys/answer-field";
 
 function createBlankAnswers(questions) {
   return Object.fromEntries(questions.map(({ id, type }) => [id, type === "text" ? "" : null]));

@@ -8,8 +8,7 @@ import { QueryState } from "@/components/query-state";
 import { Screen } from "@/components/screen";
 import { useSendSurveyResponse, useSurveys } from "@/hooks/use-surveys";
 import { SentScreen } from "@/screens/feedback/sent-screen";
-
-import { SurveyForm } from "./survey-form";
+import { SurveyForm } from "@/screens/surveys/survey-form";
 
 /** A cached list may predate the survey, so only a fresh one shows that it is unavailable. */
 function MissingSurvey({ query }) {

@@ -10,8 +10,7 @@ import { LabelValueRow } from "@/components/label-value-row";
 import { ListRow } from "@/components/list-row";
 import { Section } from "@/components/section";
 import { useFormat } from "@/hooks/use-format";
-
-import { PeriodStatePill } from "./period-state-pill";
+import { PeriodStatePill } from "@/screens/trips/period-state-pill";
 
 function getPassSavingAgorot(period, bestPass) {
   return bestPass ? Math.max(0, period.payPerRideAgorot - bestPass.agorot) : 0;

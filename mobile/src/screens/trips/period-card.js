@@ -6,8 +6,7 @@ import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
 import { DirectionalIcon } from "@/components/directional-icon";
 import { spacing } from "@/design/tokens";
-
-import { PeriodStatePill } from "./period-state-pill";
+import { PeriodStatePill } from "@/screens/trips/period-state-pill";
 
 /** Heads the rides of `period` in Trips, and opens its bill if the server has one. */
 export function PeriodCard({ period, format }) {

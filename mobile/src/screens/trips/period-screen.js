@@ -16,10 +16,9 @@ import { useFormat } from "@/hooks/use-format";
 import { usePeriodDetail } from "@/hooks/use-trips";
 import { useNow, useRides, useUtcOffsets } from "@/rides/ride-hooks";
 import { getChargeStatus } from "@/screens/trips/charge-status";
-
-import { PeriodBill } from "./period-bill";
-import { PeriodCharges } from "./period-charges";
-import { RideRow } from "./ride-row";
+import { PeriodBill } from "@/screens/trips/period-bill";
+import { PeriodCharges } from "@/screens/trips/period-charges";
+import { RideRow } from "@/screens/trips/ride-row";
 
 const RideSeparator = () => <Divider style={styles.divider} />;
 

@@ -10,8 +10,7 @@ import { spacing } from "@/design/tokens";
 import { useFormat } from "@/hooks/use-format";
 import { FareReason } from "@/screens/ticket/fare-reason";
 import { RideRoute } from "@/screens/ticket/ride-route";
-
-import { RideStatusPills } from "./ride-status-pills";
+import { RideStatusPills } from "@/screens/trips/ride-status-pills";
 
 /** The line, stops and times of `ride`, and its fare with the reason for it. */
 export function RideFacts({ ride, now }) {

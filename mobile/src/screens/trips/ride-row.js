@@ -6,8 +6,7 @@ import { AppText } from "@/components/app-text";
 import { LineBadge } from "@/components/line-badge";
 import { Touchable } from "@/components/touchable";
 import { radii, spacing } from "@/design/tokens";
-
-import { RideStatusPills } from "./ride-status-pills";
+import { RideStatusPills } from "@/screens/trips/ride-status-pills";
 
 /** The line, time, fare and stops of `ride`. `format` is the result of `useFormat`. */
 export function RideSummary({ ride, format }) {

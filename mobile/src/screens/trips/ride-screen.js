@@ -22,8 +22,7 @@ import { useFormat } from "@/hooks/use-format";
 import { useRideDetail } from "@/hooks/use-trips";
 import { useNow } from "@/rides/ride-hooks";
 import { FeedbackCard } from "@/screens/feedback/feedback-card";
-
-import { RideFacts } from "./ride-facts";
+import { RideFacts } from "@/screens/trips/ride-facts";
 
 function RideLinks({ ride }) {
   const { t } = useTranslation("trips");

@@ -18,10 +18,9 @@ import { useBottomClearance } from "@/hooks/use-bottom-clearance";
 import { useFormat } from "@/hooks/use-format";
 import { listLoadedPeriods, useTrips } from "@/hooks/use-trips";
 import { useNow, usePricing, useRideEngine, useRides } from "@/rides/ride-hooks";
-
-import { mergeLocalRides } from "./merge-local-rides";
-import { PeriodCard } from "./period-card";
-import { RideRow } from "./ride-row";
+import { mergeLocalRides } from "@/screens/trips/merge-local-rides";
+import { PeriodCard } from "@/screens/trips/period-card";
+import { RideRow } from "@/screens/trips/ride-row";
 
 const getItemType = ({ ride }) => (ride ? "ride" : "period");
 const getItemKey = ({ ride, period }) => ride?.id ?? period.start;
