@@ -2,6 +2,8 @@ import { SECOND_MS } from "@kavli/rules/time";
 import * as Location from "expo-location";
 import { useCallback, useEffect, useRef, useState } from "react";
 
+import { getPermissionStatus } from "@/device/permission-status";
+
 const POSITION_TIMEOUT_MS = 10 * SECOND_MS;
 // A bus passes a stop in under a minute, so an older fix would name the wrong one.
 const CACHED_POSITION_OPTIONS = { maxAge: 20 * SECOND_MS, requiredAccuracy: 100 };
@@ -28,7 +30,7 @@ function readPositionWithTimeout() {
 
 /** Reports each step of locating to `onChange`, and resolves to the position or null. */
 async function locateRider(getPermission, onChange) {
-  const { status } = await getPermission().catch(() => ({ status: "unavailable" }));
+  const status = await getPermission().then(getPermissionStatus, () => "unavailable");
   const isGranted = status === "granted";
   onChange({ status: isGranted ? "locating" : status, position: null });
   if (!isGranted) return null;

@@ -10,6 +10,7 @@ jest.mock("expo-notifications", () => ({
   clearLastNotificationResponse: jest.fn(),
   getExpoPushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn()
@@ -30,6 +31,25 @@ test("Android gets its channel before the permission prompt", async () => {
   expect(Notifications.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(
     Notifications.requestPermissionsAsync.mock.invocationCallOrder[0]
   );
+});
+
+describe("when Android 13 reports a denial that can be asked again", () => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, "OS", "android");
+    const permission = { status: "denied", granted: false, canAskAgain: true };
+    Notifications.getPermissionsAsync.mockResolvedValue(permission);
+    Notifications.requestPermissionsAsync.mockResolvedValue(permission);
+  });
+
+  test("the permission is undetermined before the first prompt", async () => {
+    expect(await push.getPermission()).toBe("undetermined");
+  });
+
+  test("the permission is denied after a prompt", async () => {
+    await push.getToken(TOKEN_OPTIONS);
+
+    expect(await push.getPermission()).toBe("denied");
+  });
 });
 
 test("a refused permission gives no token", async () => {
