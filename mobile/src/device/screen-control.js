@@ -8,18 +8,32 @@ const TICKET_TAG = "ticket";
 let previousBrightness = null;
 let pendingChange = Promise.resolve();
 
-async function raiseBrightness() {
+const maximizeBrightness = () => Brightness.setBrightnessAsync(1);
+
+async function saveAndMaximizeBrightness() {
   previousBrightness ??= await Brightness.getBrightnessAsync();
-  await Brightness.setBrightnessAsync(1);
+  await maximizeBrightness();
 }
 
-async function restoreBrightness() {
+async function restoreSavedBrightness() {
   if (previousBrightness === null) return;
-  // Android overrides the brightness for this app only. iOS changes the system's own setting.
-  if (Platform.OS === "android") await Brightness.restoreSystemBrightnessAsync();
-  else await Brightness.setBrightnessAsync(previousBrightness);
+  await Brightness.setBrightnessAsync(previousBrightness);
   previousBrightness = null;
 }
+
+const OPERATIONS_BY_PLATFORM = {
+  // The override applies to this app only, so nothing is saved. Reading adaptive brightness can throw.
+  android: {
+    enable: [maximizeBrightness, activateKeepAwakeAsync, preventScreenCaptureAsync],
+    disable: [Brightness.restoreSystemBrightnessAsync, deactivateKeepAwake, allowScreenCaptureAsync]
+  },
+  // iOS has no API that blocks screenshots. expo-screen-capture's substitute also hides the ticket
+  // from the rider while the screen is recorded or mirrored.
+  ios: {
+    enable: [saveAndMaximizeBrightness, activateKeepAwakeAsync],
+    disable: [restoreSavedBrightness, deactivateKeepAwake]
+  }
+};
 
 /** Runs `operations` after earlier ones have finished. One that fails does not stop the others. */
 function enqueueOperations(operations) {
@@ -30,8 +44,6 @@ function enqueueOperations(operations) {
 }
 
 export const screenControl = {
-  enableTicketMode: () =>
-    enqueueOperations([raiseBrightness, activateKeepAwakeAsync, preventScreenCaptureAsync]),
-  disableTicketMode: () =>
-    enqueueOperations([restoreBrightness, deactivateKeepAwake, allowScreenCaptureAsync])
+  enableTicketMode: () => enqueueOperations(OPERATIONS_BY_PLATFORM[Platform.OS].enable),
+  disableTicketMode: () => enqueueOperations(OPERATIONS_BY_PLATFORM[Platform.OS].disable)
 };

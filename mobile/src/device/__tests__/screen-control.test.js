@@ -12,6 +12,7 @@ jest.mock("expo-screen-capture");
 let brightness;
 
 beforeEach(() => {
+  jest.clearAllMocks();
   jest.replaceProperty(Platform, "OS", "ios");
   brightness = 0.3;
   Brightness.getBrightnessAsync.mockImplementation(async () => brightness);
@@ -45,7 +46,22 @@ test("Android returns to the system's brightness", async () => {
   expect(Brightness.restoreSystemBrightnessAsync).toHaveBeenCalledTimes(1);
 });
 
+test("Android raises the brightness even if it cannot be read", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  Brightness.getBrightnessAsync.mockRejectedValue(new Error("SettingNotFoundException"));
+  await screenControl.enableTicketMode();
+
+  expect(brightness).toBe(1);
+});
+
+test("iOS does not block screen capture, which could hide the ticket", async () => {
+  await screenControl.enableTicketMode();
+
+  expect(preventScreenCaptureAsync).not.toHaveBeenCalled();
+});
+
 test("a failure to keep the screen awake stops nothing else", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
   activateKeepAwakeAsync.mockRejectedValueOnce(new Error("No activity"));
   await screenControl.enableTicketMode();
 
