@@ -103,6 +103,13 @@ test("after a restart, the catalogue works with no request", async (t) => {
   assert.deepEqual(phone.requestedNames, []);
 });
 
+test("a refresh of a current catalogue writes no file", async (t) => {
+  const { phone, catalogue } = await createReadyPhone(t);
+  const writeText = t.mock.method(phone.files, "writeText");
+  assert.equal(await catalogue.refresh(), true);
+  assert.equal(writeText.mock.callCount(), 0);
+});
+
 test("concurrent refreshes of a current catalogue fetch one manifest", async (t) => {
   const { phone, catalogue } = await createReadyPhone(t);
   await Promise.all([catalogue.refresh(), catalogue.refresh()]);
@@ -175,7 +182,8 @@ test("a scan that overlaps a switch-over resolves from the new catalogue", async
   const { backend, phone, catalogue, code } = await createReadyPhone(t);
   await importLines(backend.context, CHANGED_LINES);
   const { readText } = phone.files;
-  phone.files.readText = (name) => catalogue.refresh().then(() => readText(name));
+  const refreshAndRead = (name) => catalogue.refresh().then(() => readText(name));
+  t.mock.method(phone.files, "readText", refreshAndRead, { times: 1 });
   assert.deepEqual(
     await catalogue.findBoarding(code),
     backend.context.network.resolveValidator(code)

@@ -1,6 +1,6 @@
 /**
  * The catalogue's files on the phone. A part's file name includes its checksum, so a new catalogue
- * is stored beside the old one, and one atomic write of the manifest switches over.
+ * is stored beside the old one, and one write of the manifest switches over.
  */
 import {
   calculateChecksum,
@@ -26,8 +26,11 @@ export async function readManifestFile(files) {
   return text === null ? null : manifestSchema.parse(JSON.parse(text));
 }
 
-export function writeManifestFile(files, manifest) {
-  return files.writeText(MANIFEST_FILE_NAME, JSON.stringify(manifest));
+/** Skips an unchanged `manifest`, because a phone deletes the old file before it moves the new one. */
+export async function writeManifestFile(files, manifest) {
+  const text = JSON.stringify(manifest);
+  const storedText = await files.readText(MANIFEST_FILE_NAME).catch(() => null);
+  if (text !== storedText) await files.writeText(MANIFEST_FILE_NAME, text);
 }
 
 /** Returns the parsed `part`. A damaged file is deleted, so that the next refresh fetches it. */
