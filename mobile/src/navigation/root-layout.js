@@ -13,11 +13,13 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.
 SplashScreen.preventAutoHideAsync();
 
 export function RootLayout() {
+  const direction = useDirection();
+  // The `direction` style also applies where I18nManager does not: before a reload, and in Expo Go.
   return (
-    <View style={styles.root}>
+    <View style={[styles.root, { direction }]}>
       <StatusBar style="light" />
       <ThemeProvider value={THEME}>
-        <LocaleProvider direction={useDirection()}>
+        <LocaleProvider direction={direction}>
           <AppProviders>
             <RootNavigator />
           </AppProviders>
