@@ -31,8 +31,9 @@ export function startExpo({ port, apiUrl, lanHost }) {
     cwd: EXPO_PROJECT_ROOT,
     stdio: ["ignore", "pipe", "inherit"],
     env: {
-      ...process.env,
+      // The caller's environment wins, because Expo Go on an iPhone needs EXPO_OFFLINE=0.
       ...EXPO_ENVIRONMENT,
+      ...process.env,
       EXPO_PUBLIC_API_URL: apiUrl,
       REACT_NATIVE_PACKAGER_HOSTNAME: lanHost
     }
