@@ -25,7 +25,7 @@ export const STATEMENT_TEXTS = {
     passes: "מנויים שהוזילו את החיוב",
     formatDiscount: (percent) => `הנחה של ${percent}%`,
     uncovered: "נסיעות שאינן כלולות במנויים",
-    waived: "סכום שלא ייגבה",
+    waived: "זיכוי מקוולי",
     total: "סך הכול",
     saving: "חסכת",
     charged: "כבר שולם",

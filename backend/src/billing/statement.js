@@ -5,6 +5,7 @@ import { formatDisplayDate } from "@kavli/rules/time";
 
 import { findUser } from "../account/user-store.js";
 import { queueMail } from "../notices/mail-queue.js";
+import { withdrawNotices } from "../notices/notice-store.js";
 import { createNotice } from "../notices/notices.js";
 import { STATEMENT_TEXTS } from "./statement-texts.js";
 
@@ -35,13 +36,16 @@ function listTotalLines({ payPerRideAgorot, optimalAgorot, chargedAgorot }, text
   );
 }
 
-const formatDateRange = ({ start, end }) =>
-  isolateLeftToRight(`${formatDisplayDate(start)} – ${formatDisplayDate(end)}`);
+// Each date has its own isolate, because a line break inside one scrambles right-to-left text.
+function formatPeriodLine({ start, end }, texts) {
+  const dates = [start, end].map((date) => isolateLeftToRight(formatDisplayDate(date)));
+  return `${texts.period}: ${dates.join(" – ")}`;
+}
 
 function formatStatement(period, statement, language) {
   const texts = STATEMENT_TEXTS[language];
   return [
-    `${texts.period}: ${formatDateRange(period)}`,
+    formatPeriodLine(period, texts),
     `${texts.rideCount}: ${statement.rideCount}`,
     formatAmountLine(texts.payPerRide, statement.payPerRideAgorot),
     "",
@@ -59,14 +63,16 @@ function formatStatement(period, statement, language) {
  */
 export function sendStatement(context, period, statement) {
   const { id, userId } = period;
-  const dateRange = formatDateRange(period);
+  const link = `/periods/${id}`;
   const title = {};
   const body = {};
   for (const [language, texts] of Object.entries(STATEMENT_TEXTS)) {
     title[language] = statement.isRevision ? texts.revisedTitle : texts.title;
-    body[language] = `${formatAmountLine(texts.total, statement.optimalAgorot)} (${dateRange})`;
+    const totalLine = formatAmountLine(texts.total, statement.optimalAgorot);
+    body[language] = `${totalLine}\n${formatPeriodLine(period, texts)}`;
   }
-  createNotice(context, { userId, kind: "billing", title, body, link: `/periods/${id}` });
+  if (statement.isRevision) withdrawNotices(context, { userId, kind: "billing", link });
+  createNotice(context, { userId, kind: "billing", title, body, link });
 
   const { language } = findUser(context, userId);
   const text = { [language]: formatStatement(period, statement, language) };

@@ -46,7 +46,7 @@ export function notifyChargeDeclined(context, { userId, brandLast4 }, amountAgor
     en: `We could not charge ${amount} to ${cardName}. We will try again, or you can add another card.`,
     he: `לא הצלחנו לחייב ${amount} בכרטיס ${cardName}. ננסה שוב, ואפשר גם להוסיף כרטיס אחר.`,
     ar: `لم نتمكن من خصم ${amount} من البطاقة ${cardName}. سنحاول مجددًا، ويمكنك إضافة بطاقة أخرى.`,
-    ru: `Не удалось списать ${amount} с карты ${cardName}. Мы повторим попытку, либо добавьте другую карту.`
+    ru: `Не удалось списать ${amount} с карты ${cardName}. Мы повторим попытку. Можно также добавить другую карту.`
   };
   replaceCardNotice(context, { userId, title, body, link: ADD_CARD_LINK });
 }
@@ -58,7 +58,7 @@ export function notifyCardDeactivated(context, { userId, brandLast4 }, status) {
   const body = {
     en: `We can no longer charge ${cardName}. Add a new card in Kavli to keep riding.`,
     he: `לא ניתן עוד לחייב את הכרטיס ${cardName}. כדי להמשיך לנסוע יש להוסיף כרטיס חדש בקוולי.`,
-    ar: `لم يعد بإمكاننا الخصم من البطاقة ${cardName}. يرجى إضافة بطاقة جديدة في كافلي لمواصلة السفر.`,
+    ar: `لم يعد بإمكاننا الخصم من البطاقة ${cardName}. يُرجى إضافة بطاقة جديدة في كافلي لمواصلة السفر.`,
     ru: `Списания с карты ${cardName} больше невозможны. Добавьте новую карту в Кавли, чтобы ездить дальше.`
   };
   replaceCardNotice(context, { userId, title, body, link: ADD_CARD_LINK });
@@ -84,7 +84,7 @@ export function notifyCardRequired(context, { userId, amountAgorot }) {
   const title = {
     en: "Add a card to pay for your rides",
     he: "יש להוסיף כרטיס לתשלום על הנסיעות",
-    ar: "يرجى إضافة بطاقة لدفع رحلاتك",
+    ar: "يُرجى إضافة بطاقة لدفع أجرة رحلاتك",
     ru: "Добавьте карту для оплаты поездок"
   };
   const body = {

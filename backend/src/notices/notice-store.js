@@ -51,9 +51,15 @@ export function dismissNotice({ database }, { userId, noticeId }) {
   return changes > 0;
 }
 
-/** Deletes the notices of `kind` that `userId` has, with their unsent pushes. Broadcasts stay. */
-export function withdrawNotices({ database }, { userId, kind }) {
-  database.run("DELETE FROM notices WHERE userId = ? AND kind = ?", userId, kind);
+/**
+ * Deletes the notices of `kind` that `userId` has, with their unsent pushes. If `link` is given, it
+ * deletes only those with that link. Broadcasts stay.
+ */
+export function withdrawNotices({ database }, { userId, kind, link = null }) {
+  database.run(
+    "DELETE FROM notices WHERE userId = @userId AND kind = @kind AND (@link IS NULL OR link = @link)",
+    { userId, kind, link }
+  );
 }
 
 export function eraseUserNotices({ database }, userId) {

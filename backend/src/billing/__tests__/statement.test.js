@@ -51,6 +51,20 @@ test("a settled period gets a new statement only when its total changes", async 
   assert.equal((await rider.listNoticeTitles())[0], "Your Kavli statement was updated");
 });
 
+test("a revised statement replaces the notice of its own period only", async (testContext) => {
+  const { backend, rider } = await startBillingTest(testContext, "credit");
+  await rider.takeRide("2027-02-24T09:00+02:00");
+  await backend.advanceClockTo("2027-02-26T00:00+02:00");
+  for (const time of ["2027-01-20T09:00+02:00", "2027-01-21T09:00+02:00"]) {
+    await rider.syncRide(time);
+    await backend.advanceClockBy(0);
+  }
+  assert.deepEqual(await rider.listNoticeTitles(), [
+    "Your Kavli statement was updated",
+    "Your Kavli statement"
+  ]);
+});
+
 test("a period with only a cancelled ride settles without a statement", async (testContext) => {
   const { backend, rider } = await startBillingTest(testContext, "credit");
   await rider.patchRide((await rider.startRide()).id, { state: "cancelled" });
