@@ -12,8 +12,8 @@ function applyEntry(rides, { event, trip, inspectionSeed }, fareContext) {
 
 /**
  * Returns the rider's rides in time order: the server's `rides` with the outbox `entries` replayed
- * over them. An entry with `isInStanding` is skipped, since it could undo a later change on the
- * server. Each ride gains a `syncState` of "pending", "synced" or "refused".
+ * over them. An entry that a server ride already includes is skipped, since it could undo a later
+ * change. Each ride gains a `syncState` of "pending", "synced" or "refused".
  */
 export function projectRides({ rides: serverRides, ...fareContext }, entries) {
   const findRideIds = (predicate) =>
@@ -24,7 +24,9 @@ export function projectRides({ rides: serverRides, ...fareContext }, entries) {
   );
 
   const isRideRefused = ({ event }) => refusedIds.has(event.rideId);
-  const isAwaitingStanding = (entry) => !entry.isInStanding && !isRideRefused(entry);
+  const isSuperseded = ({ event, isInStanding }) =>
+    isInStanding && serverRides.some(({ id }) => id === event.rideId);
+  const needsReplay = (entry) => !isSuperseded(entry) && !isRideRefused(entry);
 
   function replayEntries(initialRides, predicate) {
     return entries
@@ -38,7 +40,7 @@ export function projectRides({ rides: serverRides, ...fareContext }, entries) {
   }
 
   // A refused ride keeps its ticket. It is replayed apart, because it gives no transfer credit.
-  return [...replayEntries(serverRides, isAwaitingStanding), ...replayEntries([], isRideRefused)]
+  return [...replayEntries(serverRides, needsReplay), ...replayEntries([], isRideRefused)]
     .sort(compareRides)
     .map((ride) => ({ ...ride, syncState: getSyncState(ride) }));
 }
