@@ -1,7 +1,8 @@
 import { SECOND_MS } from "@kavli/rules/time";
-import { addNetworkStateListener } from "expo-network";
 import { useEffect } from "react";
 import { AppState } from "react-native";
+
+import { addReconnectListener } from "@/device/reconnection";
 
 const RETRY_INTERVAL_MS = 10 * SECOND_MS;
 
@@ -26,9 +27,7 @@ export function useBackgroundSync({ engine, catalogue, isSignedIn }) {
       if (appState === "active") synchronize();
       else saveClock();
     });
-    const networkSubscription = addNetworkStateListener(({ isConnected }) => {
-      if (isConnected) synchronize();
-    });
+    const networkSubscription = addReconnectListener(synchronize);
     return () => {
       clearInterval(timer);
       appStateSubscription.remove();
