@@ -1,4 +1,3 @@
-import { isolateText } from "@kavli/rules/languages";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -9,7 +8,10 @@ import { colors, fonts, modeColors, radii, sizes, spacing } from "@/design/token
 const ICON_SIZES = { small: sizes.iconSmall, medium: sizes.icon, large: sizes.iconLarge };
 const TEXT_VARIANTS = { small: "label", medium: "bodyStrong", large: "heading" };
 
-/** The mode's icon and the line `number`, if it has one, on the mode's colour. */
+/**
+ * The mode's icon and the line `number`, if it has one, on the mode's colour. The number follows
+ * the direction of the rider's language, so that its digits come before a Hebrew letter suffix.
+ */
 export function LineBadge({ mode, number, size = "medium", isMuted = false, style }) {
   const { t } = useTranslation();
   const Icon = MODE_ICONS[mode];
@@ -25,7 +27,7 @@ export function LineBadge({ mode, number, size = "medium", isMuted = false, styl
       <Icon size={ICON_SIZES[size]} color={colors.onBright} />
       {Boolean(number) && (
         <AppText variant={TEXT_VARIANTS[size]} color="onBright" style={styles.number}>
-          {isolateText(number)}
+          {number}
         </AppText>
       )}
     </View>
