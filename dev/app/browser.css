@@ -9,6 +9,10 @@ html {
   scrollbar-width: none;
 }
 
+svg {
+  flex-shrink: 0;
+}
+
 /* A text field shows its focus with its own border. */
 input:not([type="checkbox"]):focus,
 textarea:focus {

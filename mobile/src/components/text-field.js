@@ -16,7 +16,6 @@ export function TextField({
   error,
   hint,
   icon,
-  trailing,
   action,
   isLeftToRight = false,
   onFocus,
@@ -56,7 +55,6 @@ export function TextField({
           ]}
           {...inputProps}
         />
-        {trailing}
         {action && <IconButton {...action} style={styles.action} />}
       </FieldBox>
     </Field>

@@ -24,7 +24,7 @@ export function BoardingCard({ boarding: { line, stopIndex }, isConnected, onCha
           <AppText variant="bodyStrong">{formatName(line.operatorName)}</AppText>
           <AppText variant="caption" color="textMuted">
             {line.headsign
-              ? t("destination.towards", { headsign: formatName(line.headsign) })
+              ? t("common:towards", { headsign: formatName(line.headsign) })
               : t(`common:modes.${line.mode}`)}
           </AppText>
         </View>

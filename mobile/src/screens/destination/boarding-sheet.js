@@ -15,7 +15,7 @@ export function BoardingSheet({ choice, onClose, ...sheetProps }) {
 
   const createDirectionOption = ({ code, headsign }) => ({
     value: code,
-    label: t("destination.towards", { headsign: formatName(headsign) })
+    label: t("common:towards", { headsign: formatName(headsign) })
   });
 
   function createStopOption(stopIndex) {

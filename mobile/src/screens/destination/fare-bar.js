@@ -9,6 +9,7 @@ import { Banner } from "@/components/banner";
 import { Button } from "@/components/button";
 import { ErrorBanner } from "@/components/error-banner";
 import { colors, durations, radii, shadows, spacing } from "@/design/tokens";
+import { useNarrowWindow } from "@/design/use-narrow-window";
 import { useBottomClearance } from "@/hooks/use-bottom-clearance";
 import { useFormat } from "@/hooks/use-format";
 import { useReducedMotion } from "@/hooks/use-reduced-motion";
@@ -51,6 +52,7 @@ function ExpiryWarning({ quote }) {
 const FareSummary = memo(function FareSummary({ quote, rides, currentFareAgorot }) {
   const { t } = useTranslation("ride");
   const format = useFormat();
+  const isNarrow = useNarrowWindow();
   return (
     <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.details}>
       <View style={styles.summary}>
@@ -58,7 +60,9 @@ const FareSummary = memo(function FareSummary({ quote, rides, currentFareAgorot 
           <AppText variant="caption" color="textMuted">
             {t("destination.to")}
           </AppText>
-          <AppText variant="heading">{format.formatName(quote.toStopName)}</AppText>
+          <AppText variant={isNarrow ? "bodyStrong" : "heading"}>
+            {format.formatName(quote.toStopName)}
+          </AppText>
         </View>
         <View accessible style={styles.fare}>
           <AppText variant="caption" color="textMuted">

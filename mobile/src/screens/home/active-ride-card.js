@@ -29,7 +29,7 @@ export function ActiveRideCard({ ride }) {
           <View style={styles.link}>
             <QrCode size={sizes.icon} color={colors.accent} />
             <AppText variant="bodyStrong" color="accent">
-              {t("activeRide.show")}
+              {t("common:actions.showTicket")}
             </AppText>
           </View>
         </View>

@@ -3,6 +3,7 @@ import { getIsraelTime, HOUR_MS } from "@kavli/rules/time";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/app-text";
+import { useNarrowWindow } from "@/design/use-narrow-window";
 import { useNow, useUtcOffsets } from "@/rides/ride-hooks";
 import { useSessionStore } from "@/state/session-store";
 
@@ -15,9 +16,10 @@ function getDayPart(time) {
 export function Greeting() {
   const { t } = useTranslation("home");
   const firstName = useSessionStore((session) => session.user?.firstName ?? "");
+  const isNarrow = useNarrowWindow();
   const dayPart = getDayPart(getIsraelTime(useNow(HOUR_MS), useUtcOffsets()));
   return (
-    <AppText role="heading" variant="title">
+    <AppText role="heading" variant={isNarrow ? "heading" : "title"}>
       {t(`greetings.${dayPart}`, { name: isolateText(firstName) })}
     </AppText>
   );

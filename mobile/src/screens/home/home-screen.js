@@ -28,8 +28,8 @@ const HomeContent = memo(function HomeContent({ activeRide, rides, isLoaded }) {
       </View>
       {activeRide && <ActiveRideCard ride={activeRide} />}
       <RideNotices />
-      <NoticeList />
       {isLoaded && <SpendingCard rides={rides} />}
+      <NoticeList />
       <SurveyBanner />
       <RecentRides rides={billableRides} />
       {isLoaded && billableRides.length === 0 && <FirstRideGuide />}

@@ -1,4 +1,3 @@
-import { LinearGradient } from "expo-linear-gradient";
 import { router } from "expo-router";
 import ScanQrCode from "lucide-react-native/icons/scan-qr-code";
 import { useTranslation } from "react-i18next";
@@ -6,28 +5,24 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { IconCircle } from "@/components/icon-circle";
+import { PrimaryGradient } from "@/components/primary-gradient";
 import { Touchable } from "@/components/touchable";
-import { colors, gradients, radii, shadows, sizes, spacing } from "@/design/tokens";
+import { colors, radii, shadows, sizes, spacing } from "@/design/tokens";
+import { useNarrowWindow } from "@/design/use-narrow-window";
 
-const GRADIENT_START = { x: 0, y: 0 };
-const GRADIENT_END = { x: 1, y: 1 };
 // The button is pinned, so at the largest text sizes it must leave room for the content above it.
 const MAX_FONT_SCALE = 1.2;
 
 export function ScanButton() {
   const { t } = useTranslation("home");
+  const isNarrow = useNarrowWindow();
   return (
     <Touchable
       aria-label={t("scan.title")}
       onPress={() => router.navigate("/scan")}
       style={styles.button}
     >
-      <LinearGradient
-        colors={gradients.primary}
-        start={GRADIENT_START}
-        end={GRADIENT_END}
-        style={styles.content}
-      >
+      <PrimaryGradient style={[styles.content, isNarrow && styles.narrowContent]}>
         <IconCircle icon={ScanQrCode} color={colors.white} size={sizes.control} />
         <AppText
           variant="heading"
@@ -37,7 +32,7 @@ export function ScanButton() {
         >
           {t("scan.title")}
         </AppText>
-      </LinearGradient>
+      </PrimaryGradient>
     </Touchable>
   );
 }
@@ -52,5 +47,6 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     borderRadius: radii.xl
   },
+  narrowContent: { paddingVertical: spacing.sm },
   label: { flexShrink: 1 }
 });

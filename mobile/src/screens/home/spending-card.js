@@ -41,7 +41,7 @@ export function SpendingCard({ rides }) {
         <Total
           label={t("spending.today")}
           price={formatPrice(spending.todayAgorot)}
-          detail={count > 0 ? t("spending.rideCount", { count }) : t("spending.noRides")}
+          detail={count > 0 ? t("common:rideCount", { count }) : t("spending.noRides")}
         />
         <Total
           label={t("spending.period")}

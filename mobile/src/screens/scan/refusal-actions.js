@@ -67,7 +67,7 @@ export function EndRideAction() {
         onPress={() => runAction(() => engine.endRide(ride.id))}
       />
       <Button
-        label={t("ride:refusal.showTicket")}
+        label={t("common:actions.showTicket")}
         variant="ghost"
         isCompact
         onPress={() => openTicket(ride.id)}

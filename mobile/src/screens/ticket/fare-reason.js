@@ -1,4 +1,3 @@
-import { isolateLeftToRight } from "@kavli/rules/languages";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import BadgePercent from "lucide-react-native/icons/badge-percent";
 import Ban from "lucide-react-native/icons/ban";
@@ -25,7 +24,7 @@ export function FareReason({ ride, children }) {
   const band = formatBandName(ride, t, format);
   const bandName = ride.mode === "rail" ? t("fare.railBand", { band }) : band;
   const isFullPrice = ride.fareAgorot === ride.basePriceAgorot;
-  const percent = isolateLeftToRight(`${ride.discountPercent}%`);
+  const percent = format.formatPercent(ride.discountPercent);
   return (
     <View style={styles.lines}>
       <IconText

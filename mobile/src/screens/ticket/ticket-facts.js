@@ -30,8 +30,8 @@ export function TicketFacts({ ride }) {
       ) : (
         <Fact label={t("ticket.ended")} value={formatTime(ride.endedAt)} />
       )}
-      <Fact label={t("ticket.profile")} value={t(`common:profiles.${ride.profile}`)} />
       <Fact label={t("fare.label")} value={formatPrice(ride.fareAgorot)} />
+      <Fact label={t("ticket.profile")} value={t(`common:profiles.${ride.profile}`)} />
     </View>
   );
 }

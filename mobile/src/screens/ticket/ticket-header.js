@@ -1,4 +1,3 @@
-import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import Smartphone from "lucide-react-native/icons/smartphone";
@@ -6,10 +5,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
-import { IconButton } from "@/components/icon-button";
+import { BackButton } from "@/components/back-button";
 import { StatusPill } from "@/components/status-pill";
 import { spacing } from "@/design/tokens";
-import { goBack } from "@/navigation/go-back";
 
 const MIN_PILL_WIDTH = 140;
 
@@ -24,12 +22,7 @@ export function TicketHeader({ syncState }) {
   const { t } = useTranslation("ride");
   return (
     <View style={styles.header}>
-      <IconButton
-        icon={ArrowLeft}
-        label={t("common:actions.back")}
-        onPress={goBack}
-        isDirectional
-      />
+      <BackButton />
       <AppText role="heading" variant="heading">
         {t("ticket.title")}
       </AppText>
