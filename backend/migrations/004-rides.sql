@@ -50,7 +50,11 @@ CREATE TABLE rides (
   labelsJson TEXT NOT NULL,
   CHECK ((state = 'active') = (endedAt IS NULL))
 ) STRICT;
-CREATE INDEX rides_by_user_and_time ON rides (userId, startedAt);
+-- A rider's rows are spread over the whole file, so this index also covers what billing reads.
+CREATE INDEX rides_by_user_and_time ON rides (
+  userId, startedAt, id, state, durationSeconds, mode, distanceKm, inspectedDistanceKm,
+  discountPercent, priceAgorot, fareAgorot, transferCreditAgorot
+);
 CREATE UNIQUE INDEX one_active_ride_per_user ON rides (userId) WHERE state = 'active';
 
 -- Free cancellations that arrived late and were honoured. Each rider has a quota per period.

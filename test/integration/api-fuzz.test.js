@@ -7,8 +7,8 @@ import { ROUTES } from "../support/api-examples.js";
 import { createApiHarness, isRefusal } from "../support/api-harness.js";
 import { applyMutation, listMutationArbitraries } from "../support/request-mutations.js";
 
-const SEED = Number(process.env.FUZZ_SEED ?? 1);
-const RUNS_PER_FIELD = Number(process.env.FUZZ_RUNS_PER_FIELD ?? 8);
+const SEED = Number(process.env.KAVLI_FUZZ_SEED ?? 1);
+const RUNS_PER_FIELD = Number(process.env.KAVLI_FUZZ_RUNS_PER_FIELD ?? 8);
 
 const { backend, logLines, createRequest, sendRequest, hashDatabase } = await createApiHarness();
 

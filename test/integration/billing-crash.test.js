@@ -1,4 +1,4 @@
-/** CRASH_RUN_COUNT sets the number of runs, and CRASH_SEED the seed of their plans. */
+/** KAVLI_CRASH_RUN_COUNT sets the number of runs, and KAVLI_CRASH_SEED the seed of their plans. */
 import assert from "node:assert/strict";
 import test from "node:test";
 
@@ -10,8 +10,8 @@ import { createBilledRider, PERIOD_CLOSE_TIME } from "../support/billed-rider.js
 import { startCrashableServer } from "../support/crashable-server.js";
 import { startTestBackend } from "../support/test-backend.js";
 
-const RUN_COUNT = Number(process.env.CRASH_RUN_COUNT ?? 3);
-const SEED = Number(process.env.CRASH_SEED ?? 25);
+const RUN_COUNT = Number(process.env.KAVLI_CRASH_RUN_COUNT ?? 3);
+const SEED = Number(process.env.KAVLI_CRASH_SEED ?? 25);
 
 const PHASES = [
   { name: "charging", timestamp: Date.parse("2027-01-24T23:59+02:00") },
