@@ -47,8 +47,9 @@ CREATE TABLE periods (
   settlementDueAt INTEGER,
   UNIQUE (userId, start)
 ) STRICT;
-CREATE INDEX periods_by_daily_due ON periods (dailyDueAt) WHERE dailyDueAt IS NOT NULL;
-CREATE INDEX periods_by_settlement_due ON periods (settlementDueAt)
+-- Periods due together are processed in order of userId, which is the order of most other indexes.
+CREATE INDEX periods_by_daily_due ON periods (dailyDueAt, userId) WHERE dailyDueAt IS NOT NULL;
+CREATE INDEX periods_by_settlement_due ON periods (settlementDueAt, userId)
   WHERE settlementDueAt IS NOT NULL;
 
 -- Amounts are positive, also for refunds. docs/billing.md describes each status.
@@ -99,3 +100,12 @@ CREATE TABLE charge_attempts (
   transactionId TEXT,
   PRIMARY KEY (chargeId, sequenceNumber)
 ) STRICT, WITHOUT ROWID;
+
+-- The figures of each settlement whose notice and mail have not been queued yet.
+CREATE TABLE pending_statements (
+  id INTEGER PRIMARY KEY,
+  periodId TEXT NOT NULL REFERENCES periods (id),
+  statementJson TEXT NOT NULL,
+  dueAt INTEGER NOT NULL
+) STRICT;
+CREATE INDEX pending_statements_by_due ON pending_statements (dueAt);

@@ -3,7 +3,7 @@ import { findCheapestPlan } from "./pass-search.js";
 import { getPeriodDates } from "./periods.js";
 import { compareRides, isRideBillable } from "./ride-history.js";
 import { getTariffOnDate, MONTHLY_PASS_DAYS } from "./tariff.js";
-import { DAY_MS, getIsraelDate } from "./time.js";
+import { formatEpochDay, getIsraelEpochDay } from "./time.js";
 
 const hasPrice = (ride) => ride.priceAgorot > 0;
 const isMonthly = (offer) => offer.days === MONTHLY_PASS_DAYS;
@@ -20,9 +20,9 @@ function groupRidesByDay(rides, utcOffsets) {
   const days = [];
   for (const ride of rides) {
     if (days.length === 0 || ride.transferCreditAgorot === null) {
-      const date = getIsraelDate(ride.startedAt, utcOffsets);
-      if (days.at(-1)?.date !== date) {
-        days.push({ date, epochDay: Date.parse(date) / DAY_MS, chains: [] });
+      const epochDay = getIsraelEpochDay(ride.startedAt, utcOffsets);
+      if (days.at(-1)?.epochDay !== epochDay) {
+        days.push({ date: formatEpochDay(epochDay), epochDay, chains: [] });
       }
       days.at(-1).chains.push({ creditAgorot: ride.transferCreditAgorot ?? 0, rides: [] });
     }

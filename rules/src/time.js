@@ -25,18 +25,28 @@ export function parseIsoTimestamp(text) {
   return text === null ? null : Date.parse(text);
 }
 
-function formatIsraelDateTime(timestamp, utcOffsets) {
-  return formatIsoTimestamp(timestamp + getUtcOffsetMs(timestamp, utcOffsets));
+const padTwoDigits = (number) => String(number).padStart(2, "0");
+
+/** Returns the date that is `epochDay` days after 1970-01-01. */
+export function formatEpochDay(epochDay) {
+  const date = new Date(epochDay * DAY_MS);
+  const month = padTwoDigits(date.getUTCMonth() + 1);
+  return `${date.getUTCFullYear()}-${month}-${padTwoDigits(date.getUTCDate())}`;
+}
+
+/** Returns the date in Israel at `timestamp`, as a count of days since 1970-01-01. */
+export function getIsraelEpochDay(timestamp, utcOffsets) {
+  return Math.floor((timestamp + getUtcOffsetMs(timestamp, utcOffsets)) / DAY_MS);
 }
 
 /** Returns the date in Israel at `timestamp`. */
 export function getIsraelDate(timestamp, utcOffsets) {
-  return formatIsraelDateTime(timestamp, utcOffsets).slice(0, 10);
+  return formatEpochDay(getIsraelEpochDay(timestamp, utcOffsets));
 }
 
 /** Returns the local time in Israel at `timestamp` as "HH:mm:ss". */
 export function getIsraelTime(timestamp, utcOffsets) {
-  return formatIsraelDateTime(timestamp, utcOffsets).slice(11, 19);
+  return formatIsoTimestamp(timestamp + getUtcOffsetMs(timestamp, utcOffsets)).slice(11, 19);
 }
 
 /** Returns the timestamp of local `time` ("HH:mm") on `date` in Israel. */
@@ -48,7 +58,7 @@ export function getIsraelTimestamp(date, time, utcOffsets) {
 
 /** Returns the date `dayCount` days after `date`. `dayCount` may be negative. */
 export function addDaysToDate(date, dayCount) {
-  return formatIsoTimestamp(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
+  return formatEpochDay(Date.parse(date) / DAY_MS + dayCount);
 }
 
 /** Formats `date` as "DD.MM.YYYY", for messages and mails to riders. */

@@ -13,13 +13,15 @@ export function voidCharge(context, charge) {
 
 /**
  * Voids unpaid charges of `period`, newest first, while more than `optimalAgorot` is issued. The
- * part of a voided charge that is still owed is reissued as an adjustment.
+ * part of a voided charge that is still owed is reissued as an adjustment. Returns the period's
+ * charges after that.
  */
 export function voidExcessCharges(context, period, optimalAgorot) {
   const charges = listPeriodCharges(context, period.id);
   let excessAgorot = sumIssuedAgorot(charges) - optimalAgorot;
+  if (excessAgorot <= 0) return charges;
   for (const charge of charges.filter(isChargeVoidable).reverse()) {
-    if (excessAgorot <= 0) return;
+    if (excessAgorot <= 0) break;
     voidCharge(context, charge);
     excessAgorot -= charge.amountAgorot;
     if (excessAgorot < 0) {
@@ -31,6 +33,7 @@ export function voidExcessCharges(context, period, optimalAgorot) {
       });
     }
   }
+  return listPeriodCharges(context, period.id);
 }
 
 /** Applies `voidExcessCharges` to the current bill, which a dispute may have lowered. */

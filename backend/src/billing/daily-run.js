@@ -2,7 +2,7 @@ import { sumFares } from "@kavli/rules/best-price";
 
 import { findDefaultCard } from "../cards/card-store.js";
 import { calculateBill, findCancellableRide, sumIssuedAgorot } from "./bill.js";
-import { listPeriodCharges, queueCharge } from "./charge-store.js";
+import { queueCharge } from "./charge-store.js";
 import { voidExcessCharges } from "./charge-voiding.js";
 import {
   getDailyRunTimestamp,
@@ -19,10 +19,10 @@ function sumUnseenFares(rides, { dailySeenUntil, dailySeenAgorot }) {
 
 function queueDailyCharge(context, period, rides, dailyDate) {
   const { optimalAgorot } = calculateBill(context, period, rides);
-  voidExcessCharges(context, period, optimalAgorot);
+  const charges = voidExcessCharges(context, period, optimalAgorot);
   const card = findDefaultCard(context, period.userId);
   if (card?.cardType !== "debit") return;
-  const capAgorot = optimalAgorot - sumIssuedAgorot(listPeriodCharges(context, period.id));
+  const capAgorot = optimalAgorot - sumIssuedAgorot(charges);
   const amountAgorot = Math.min(sumUnseenFares(rides, period), capAgorot);
   if (amountAgorot <= 0) return;
   queueCharge(context, period, {

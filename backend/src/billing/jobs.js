@@ -10,11 +10,13 @@ import {
 } from "./period-store.js";
 import { createRowJob } from "./row-job.js";
 import { settlePeriod } from "./settlement.js";
+import { sendStatement } from "./statement.js";
+import { listScheduledStatements, postponeStatement } from "./statement-store.js";
 
-const MAX_CONCURRENT_GATEWAY_CALLS = 32;
+const MAX_CONCURRENT_GATEWAY_CALLS = 64;
 // Periods processed together share one commit and one event loop iteration. That iteration must be
 // short, because Node accepts only one new connection in each.
-const PERIODS_PER_COMMIT = 8;
+const PERIODS_PER_COMMIT = 12;
 
 function createPeriodJob({ name, dueColumn, listScheduled, processPeriod }) {
   return createRowJob({
@@ -28,6 +30,12 @@ function createPeriodJob({ name, dueColumn, listScheduled, processPeriod }) {
     postponeRow: (context, periodId, dueAt) =>
       updatePeriod(context, periodId, { [dueColumn]: dueAt })
   });
+}
+
+/** Statements wait for the close, which neither they nor the riders who open them may slow down. */
+function listSendableStatements(context, limit) {
+  const isClosing = listScheduledSettlements(context, 1)[0]?.dueAt <= context.clock.now();
+  return isClosing ? [] : listScheduledStatements(context, limit);
 }
 
 export const BILLING_JOBS = [
@@ -50,5 +58,13 @@ export const BILLING_JOBS = [
     listScheduled: listScheduledCharges,
     processRow: processCharge,
     postponeRow: postponeCharge
+  }),
+  createRowJob({
+    name: "statement",
+    concurrency: PERIODS_PER_COMMIT,
+    listScheduled: listSendableStatements,
+    processRow: (context, statementId) =>
+      context.database.enqueueTransaction(() => sendStatement(context, statementId)),
+    postponeRow: postponeStatement
   })
 ];

@@ -68,7 +68,7 @@ export function markPeriodChanged(context, periodId) {
 export function listScheduledDailyRuns({ database }, limit) {
   return database.all(
     `SELECT id, dailyDueAt AS dueAt FROM periods WHERE dailyDueAt IS NOT NULL
-     ORDER BY dailyDueAt LIMIT ?`,
+     ORDER BY dailyDueAt, userId LIMIT ?`,
     limit
   );
 }
@@ -77,7 +77,7 @@ export function listScheduledDailyRuns({ database }, limit) {
 export function listScheduledSettlements({ database }, limit) {
   return database.all(
     `SELECT id, settlementDueAt AS dueAt FROM periods WHERE settlementDueAt IS NOT NULL
-     ORDER BY settlementDueAt LIMIT ?`,
+     ORDER BY settlementDueAt, userId LIMIT ?`,
     limit
   );
 }

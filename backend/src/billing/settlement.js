@@ -11,7 +11,7 @@ import {
 import { listPeriodCharges, queueCharge } from "./charge-store.js";
 import { voidExcessCharges } from "./charge-voiding.js";
 import { findPeriod, listBillableRides, updatePeriod } from "./period-store.js";
-import { sendStatement } from "./statement.js";
+import { queueStatement } from "./statement-store.js";
 
 /** Returns whether `charge` may or may not have taken the rider's money. */
 function isCollectionInDoubt({ kind, status }) {
@@ -44,8 +44,7 @@ function queueRefunds(context, period, charges, totalAgorot) {
 
 /** Issues the charge or refunds that bring `period` to `optimalAgorot`. */
 function issueBalance(context, period, optimalAgorot) {
-  voidExcessCharges(context, period, optimalAgorot);
-  const charges = listPeriodCharges(context, period.id);
+  const charges = voidExcessCharges(context, period, optimalAgorot);
   const balanceAgorot = optimalAgorot - sumIssuedAgorot(charges);
   if (balanceAgorot > 0) {
     queueCharge(context, period, {
@@ -102,6 +101,11 @@ export function settlePeriod(context, period) {
   const isRevision = period.settledAgorot !== null;
   if (isRevision ? optimalAgorot !== period.settledAgorot : rides.length + charges.length > 0) {
     const chargedAgorot = sumChargedAgorot(charges);
-    sendStatement(context, period, { ...bill, rideCount: rides.length, chargedAgorot, isRevision });
+    queueStatement(context, period.id, {
+      ...bill,
+      rideCount: rides.length,
+      chargedAgorot,
+      isRevision
+    });
   }
 }

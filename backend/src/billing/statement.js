@@ -7,6 +7,8 @@ import { findUser } from "../account/user-store.js";
 import { queueMail } from "../notices/mail-queue.js";
 import { withdrawNotices } from "../notices/notice-store.js";
 import { createNotice } from "../notices/notices.js";
+import { findPeriod } from "./period-store.js";
+import { dequeueStatement } from "./statement-store.js";
 import { STATEMENT_TEXTS } from "./statement-texts.js";
 
 const formatAmountLine = (label, agorot) => `${label}: ${isolateLeftToRight(formatAgorot(agorot))}`;
@@ -58,12 +60,16 @@ function formatStatement(period, statement, language) {
 }
 
 /**
- * Queues the statement of `period` as a mail, and its total as a notice. `statement` is the result
- * of `calculateBill` with { rideCount, chargedAgorot, isRevision }.
+ * Queues the pending statement `statementId` as a mail, and its total as a notice. A statement is
+ * the result of `calculateBill` with { rideCount, chargedAgorot, isRevision }.
  */
-export function sendStatement(context, period, statement) {
-  const { id, userId } = period;
-  const link = `/periods/${id}`;
+export function sendStatement(context, statementId) {
+  const { periodId, statement } = dequeueStatement(context, statementId);
+  const period = findPeriod(context, periodId);
+  const { id: userId, language, deletedAt } = findUser(context, period.userId);
+  if (deletedAt !== null) return;
+
+  const link = `/periods/${periodId}`;
   const title = {};
   const body = {};
   for (const [language, texts] of Object.entries(STATEMENT_TEXTS)) {
@@ -74,7 +80,6 @@ export function sendStatement(context, period, statement) {
   if (statement.isRevision) withdrawNotices(context, { userId, kind: "billing", link });
   createNotice(context, { userId, kind: "billing", title, body, link });
 
-  const { language } = findUser(context, userId);
   const text = { [language]: formatStatement(period, statement, language) };
   queueMail(context, { userId, kind: "billing", subject: title, text });
 }

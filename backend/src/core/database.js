@@ -8,6 +8,9 @@ import { applyMigrations } from "./migrations.js";
 
 export const DATABASE_FILE_NAME = "kavli.sqlite";
 
+// Enough for the interior pages of every index at 4 million rides.
+const CACHE_SIZE_KIB = 48 * 1024;
+
 /** Wraps a better-sqlite3 `connection` so that each SQL string is prepared once. */
 export function wrapConnection(connection) {
   const statementsBySql = new Map();
@@ -36,6 +39,7 @@ export function openDatabase(dataDirectory) {
   connection.pragma("journal_mode = WAL");
   connection.pragma("synchronous = FULL");
   connection.pragma("foreign_keys = ON");
+  connection.pragma(`cache_size = -${CACHE_SIZE_KIB}`);
   // Overwrites deleted content, so that a deleted account leaves nothing in free pages.
   connection.pragma("secure_delete = ON");
   // Savepoint journals would otherwise spill riders' data into temporary files.

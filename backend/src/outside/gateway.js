@@ -1,8 +1,9 @@
 import { SECOND_MS } from "@kavli/rules/time";
-import { Agent, request } from "undici";
+import { Pool } from "undici";
 import * as z from "zod";
 
-const REQUEST_TIMEOUT_MS = 12 * SECOND_MS;
+const CONNECT_TIMEOUT_MS = 3 * SECOND_MS;
+const RESPONSE_TIMEOUT_MS = 12 * SECOND_MS;
 
 const idSchema = z.string().min(1).max(200);
 
@@ -38,16 +39,19 @@ export class GatewayError extends Error {}
 
 /** Returns a client for the contract in docs/gateway.md. It never retries a request. */
 export function createGatewayAdapter({ url, apiKey }) {
-  const dispatcher = new Agent();
+  const { origin, pathname } = new URL(url);
+  const basePath = pathname === "/" ? "" : pathname;
+  const pool = new Pool(origin, {
+    connectTimeout: CONNECT_TIMEOUT_MS,
+    headersTimeout: RESPONSE_TIMEOUT_MS,
+    bodyTimeout: RESPONSE_TIMEOUT_MS
+  });
   const headers = { Authorization: `Bearer ${apiKey}`, "Content-Type": "application/json" };
 
   async function sendRequest(method, path, responseSchema, body) {
-    const abortController = new AbortController();
-    const timer = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
     try {
-      const { signal } = abortController;
-      const options = { dispatcher, method, headers, signal, body: JSON.stringify(body) };
-      const response = await request(url + path, options);
+      const options = { method, path: basePath + path, headers, body: JSON.stringify(body) };
+      const response = await pool.request(options);
       const text = await response.body.text();
       if (response.statusCode !== 200) throw new Error(`HTTP status ${response.statusCode}`);
       return responseSchema.parse(JSON.parse(text));
@@ -55,8 +59,6 @@ export function createGatewayAdapter({ url, apiKey }) {
       // The message of a SyntaxError quotes the response body, which may hold a card token.
       const cause = error instanceof SyntaxError ? "invalid JSON" : error.message;
       throw new GatewayError(`Gateway request failed: ${cause}`);
-    } finally {
-      clearTimeout(timer);
     }
   }
 
