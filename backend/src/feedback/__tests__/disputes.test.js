@@ -124,6 +124,18 @@ describe("disputes", () => {
     assert.equal(await getBillAgorot(), 1450);
   });
 
+  test("the standing reports the amount that a decision waived", async () => {
+    const middleRide = await completeRide(rider, "bus8Km");
+    await backend.advanceClockBy(HOUR_MS);
+    await completeRide(rider, "bus8Km");
+    await decideDispute("cancel", await disputeRide(rider, middleRide));
+    const { waivers } = (await rider.api.get("/standing")).body;
+    assert.deepEqual(
+      waivers.map(({ waivedAgorot }) => waivedAgorot),
+      [800]
+    );
+  });
+
   test("correcting the stops to a shorter trip lowers the bill", async () => {
     await decideDispute("correct", await disputeRide(rider, ride), ...getStopOptions("bus8Km"));
     const { state, toStopId } = await rider.getRide(ride.id);
