@@ -16,6 +16,7 @@ export const useAreRidesLoaded = () => useEngineState((state) => state.isLoaded)
 export const useSyncStatus = () => useEngineState((state) => state.syncStatus);
 export const useStanding = () => useEngineState((state) => state.standing);
 export const usePricing = () => useEngineState((state) => state.standing.pricing);
+export const useWaivers = () => useEngineState((state) => state.standing.waivers);
 export const useUtcOffsets = () => useEngineState((state) => state.standing.pricing.utcOffsets);
 
 export const usePendingEventCount = () =>

@@ -10,6 +10,7 @@ export const UNKNOWN_STANDING = {
   profile: "regular",
   profileStatus: "none",
   discountGrants: [],
+  waivers: [],
   pricing: INITIAL_PRICING,
   rides: []
 };

@@ -13,6 +13,10 @@ function findPass(periodRides, ride) {
   return findCoveringPass(calculateBestPrice(periodRides, INITIAL_PRICING), ride, INITIAL_PRICING);
 }
 
+function summarizeWithWaiver(waiver) {
+  return summarizeSpending(rides, getTimeAtMinute(300), INITIAL_PRICING, [waiver]);
+}
+
 test("today's total stops at the day pass", () => {
   assert.deepEqual(summarizeSpending(rides, getTimeAtMinute(300), INITIAL_PRICING), {
     todayAgorot: 1750,
@@ -27,6 +31,19 @@ test("totals restart at midnight after the 25th in Israel", () => {
   const spending = summarizeSpending(rides, Date.parse("2027-01-25T22:00:00Z"), INITIAL_PRICING);
   assert.equal(spending.periodAgorot, 0);
   assert.equal(spending.closesOn, "2027-02-25");
+});
+
+test("a waiver is taken off the period's total", () => {
+  assert.equal(summarizeWithWaiver({ start: "2026-12-26", waivedAgorot: 300 }).periodAgorot, 2250);
+});
+
+test("a waiver of another period is ignored", () => {
+  assert.equal(summarizeWithWaiver({ start: "2026-11-26", waivedAgorot: 300 }).periodAgorot, 2550);
+});
+
+test("a waiver above the bill leaves both totals at zero", () => {
+  const spending = summarizeWithWaiver({ start: "2026-12-26", waivedAgorot: 9000 });
+  assert.deepEqual([spending.todayAgorot, spending.periodAgorot], [0, 0]);
 });
 
 test("a day pass covers only the rides of its day", () => {

@@ -10,7 +10,7 @@ import { AppText } from "@/components/app-text";
 import { Card } from "@/components/card";
 import { spacing } from "@/design/tokens";
 import { useFormat } from "@/hooks/use-format";
-import { useNow, usePricing } from "@/rides/ride-hooks";
+import { useNow, usePricing, useWaivers } from "@/rides/ride-hooks";
 import { IconText } from "@/components/icon-text";
 
 function Total({ label, price, detail }) {
@@ -32,8 +32,12 @@ export function SpendingCard({ rides }) {
   const { t } = useTranslation("home");
   const { formatPrice, formatDate } = useFormat();
   const pricing = usePricing();
+  const waivers = useWaivers();
   const now = useNow(HOUR_MS);
-  const spending = useMemo(() => summarizeSpending(rides, now, pricing), [rides, now, pricing]);
+  const spending = useMemo(
+    () => summarizeSpending(rides, now, pricing, waivers),
+    [rides, now, pricing, waivers]
+  );
   const count = spending.todayRideCount;
   return (
     <Card onPress={() => router.navigate("/trips")}>

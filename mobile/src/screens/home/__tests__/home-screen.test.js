@@ -44,6 +44,12 @@ test("totals are at the best price, with the period's close date", async () => {
   expect(queryText("The best price saves you ₪6.50")).toBeOnTheScreen();
 });
 
+test("the period's total excludes an amount waived after a dispute", async () => {
+  const waivers = [{ start: "2026-12-26", waivedAgorot: 300 }];
+  await renderRideApp({ standing: { rides: [buildRide({ ageMs: DAY_MS })], waivers } });
+  expectTotals(/This period₪5\.00/);
+});
+
 test("a ride that has not been sent counts in the totals", async () => {
   await startRideAndOpenHome();
   expectTotals(/Today₪8\.00/);
