@@ -36,16 +36,17 @@ function encodeStopsPart(stops) {
   };
 }
 
-function decodeStopsPart({ names, towns, townIndexes, ids, latDeltas, lonDeltas }) {
+/** Returns a function that decodes the stop at an index of this part. A line needs few of them. */
+function createStopDecoder({ names, towns, townIndexes, ids, latDeltas, lonDeltas }) {
   const lats = decodeDeltas(latDeltas);
   const lons = decodeDeltas(lonDeltas);
-  return ids.map((id, index) => ({
-    id,
+  return (index) => ({
+    id: ids[index],
     name: names[index],
     town: towns[townIndexes[index]],
     lat: convertToDegrees(lats[index]),
     lon: convertToDegrees(lons[index])
-  }));
+  });
 }
 
 /** Splits the sparse array `items` into parts. A missing item becomes null. */
@@ -84,11 +85,11 @@ export function encodeCatalogueParts({ lines, stops }) {
 async function readStops(stopIndexes, readPart) {
   const partNames = [...new Set(stopIndexes.map((index) => getPartName("stops", index)))];
   const parts = await Promise.all(partNames.map((name) => readPart(name)));
-  const stopsByPart = new Map(
-    partNames.map((name, index) => [name, decodeStopsPart(parts[index])])
+  const decodersByPart = new Map(
+    partNames.map((name, index) => [name, createStopDecoder(parts[index])])
   );
-  return stopIndexes.map(
-    (index) => stopsByPart.get(getPartName("stops", index))[index % PART_SIZES.stops]
+  return stopIndexes.map((index) =>
+    decodersByPart.get(getPartName("stops", index))(index % PART_SIZES.stops)
   );
 }
 

@@ -198,6 +198,31 @@ test("a read that fails at launch is tried again at the next scan", async (t) =>
   assert.deepEqual(await catalogue.findBoarding(code), boarding);
 });
 
+test("a scan after preloading reads no file", async (t) => {
+  const { phone, catalogue, code, boarding } = await createReadyPhone(t);
+  await catalogue.preloadParts();
+  const readText = t.mock.method(phone.files, "readText");
+  assert.deepEqual(await catalogue.findBoarding(code), boarding);
+  assert.equal(readText.mock.callCount(), 0);
+});
+
+test("a preloaded part is not used after a refresh has replaced it", async (t) => {
+  const { backend, catalogue, code } = await createReadyPhone(t);
+  await catalogue.preloadParts();
+  await importLines(backend.context, CHANGED_LINES);
+  await catalogue.refresh();
+  const expected = backend.context.network.resolveValidator(code);
+  assert.deepEqual(await catalogue.findBoarding(code), expected);
+});
+
+test("preloading finds a damaged part before a scan needs it", async (t) => {
+  const { phone, catalogue } = await createReadyPhone(t);
+  const fileName = (await phone.files.listFiles()).find((name) => name.includes("stops-0"));
+  await phone.files.writeText(fileName, "{}");
+  await catalogue.preloadParts();
+  assert.equal(getStatus(catalogue), "missing");
+});
+
 test("a randomly damaged file never gives a wrong line, and a refresh repairs it", async (t) => {
   const { phone, code, boarding } = await createReadyPhone(t);
   const edits = fc.record({

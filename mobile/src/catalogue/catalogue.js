@@ -20,6 +20,8 @@ export function createCatalogue({ files, apiClient }) {
   let manifest = null;
   let loadPromise = null;
   let refreshPromise = null;
+  // Maps a part's name to { checksum, content }.
+  const preloadedParts = new Map();
 
   async function loadStoredManifest() {
     try {
@@ -64,21 +66,45 @@ export function createCatalogue({ files, apiClient }) {
     return refreshPromise;
   }
 
+  function readPart(part) {
+    const preloadedPart = preloadedParts.get(part.name);
+    const isPreloaded = preloadedPart && preloadedPart.checksum === part.checksum;
+    return isPreloaded ? preloadedPart.content : readPartFile(files, part);
+  }
+
+  function markIncomplete() {
+    if (getStatus() === "ready") store.setState({ status: "missing" });
+  }
+
+  /** Parses the stored parts into memory, one at a time, so that a scan waits for no file. */
+  async function preloadParts() {
+    await load();
+    const manifestAtStart = manifest;
+    if (!manifestAtStart) return;
+    try {
+      for (const [name, checksum] of Object.entries(manifestAtStart.parts)) {
+        preloadedParts.set(name, { checksum, content: await readPart({ name, checksum }) });
+      }
+    } catch {
+      if (manifest === manifestAtStart) markIncomplete();
+    }
+  }
+
   /** Resolves to the boarding of the six-digit `code` from local files, or to null. */
   async function findBoarding(code) {
     await load();
     const manifestAtStart = manifest;
     if (!manifestAtStart) return null;
-    const readPart = (name) => readPartFile(files, { name, checksum: manifestAtStart.parts[name] });
+    const readNamedPart = (name) => readPart({ name, checksum: manifestAtStart.parts[name] });
     try {
-      return await readBoarding(code, manifestAtStart, readPart);
+      return await readBoarding(code, manifestAtStart, readNamedPart);
     } catch {
       // A switch-over during the read deletes the files of the previous manifest.
       if (manifest !== manifestAtStart) return findBoarding(code);
-      if (getStatus() === "ready") store.setState({ status: "missing" });
+      markIncomplete();
       return null;
     }
   }
 
-  return { store, load, refresh, findBoarding };
+  return { store, load, refresh, preloadParts, findBoarding };
 }

@@ -51,7 +51,7 @@ export function RideProvider({ children }) {
   }, [userId, clock, catalogue]);
 
   useEffect(() => {
-    catalogue.load();
+    catalogue.preloadParts();
   }, [catalogue]);
   useBackgroundSync({ ...value, isSignedIn });
   useRideQueryInvalidation(value.engine);

@@ -13,7 +13,7 @@ export function useBackgroundSync({ engine, catalogue, isSignedIn }) {
 
     function synchronize() {
       engine.synchronize();
-      if (isSignedIn) catalogue.refresh();
+      if (isSignedIn) catalogue.refresh().then(catalogue.preloadParts);
     }
 
     function retryFailedWork() {
