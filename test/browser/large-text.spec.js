@@ -8,11 +8,21 @@ const FONT_SCALE = 2;
 const MAX_FONT_SCALES = { display: 1.3, title: 1.4, heading: 1.6, tab: 1.2 };
 const MIN_QR_SIZE = 220;
 
+/** Returns the selector of each font size that the page's style sheets set, such as "16px". */
+function getFontSizeSelectors(page) {
+  return page.evaluate(() => {
+    const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]);
+    const sizeRules = rules.filter(({ style }) => style?.length === 1 && style.fontSize);
+    return Object.fromEntries(sizeRules.map((rule) => [rule.style.fontSize, rule.selectorText]));
+  });
+}
+
 /** A browser has no system font scale, so this CSS enlarges each text variant as a phone would. */
-function createLargeTextCss() {
+function createLargeTextCss(selectorsByFontSize) {
   const createRule = ([variant, { fontSize, lineHeight }]) => {
     const scale = MAX_FONT_SCALES[variant] ?? FONT_SCALE;
-    return `[style*="font-size: ${fontSize}px"] {
+    const selector = selectorsByFontSize[`${fontSize}px`];
+    return `${selector} {
       font-size: ${fontSize * scale}px !important;
       line-height: ${lineHeight * scale}px !important;
     }`;
@@ -29,7 +39,7 @@ test("a ride can be paid at 200% text on a 320 pt screen in Russian", async ({
 }) => {
   const trip = getSampleTrip(backend.context, "bus30Km");
   await app.openSignedIn({ route: `/v/${trip.validatorCode}`, language: "ru" });
-  await page.addStyleTag({ content: createLargeTextCss() });
+  await page.addStyleTag({ content: createLargeTextCss(await getFontSizeSelectors(page)) });
 
   await getStopRow(page, trip.toStopName.ru).click();
   await expect(getVisibleText(page, "Подтвердить")).toHaveCSS("font-size", "32px");

@@ -23,8 +23,9 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
-        typography[variant],
-        { color: colors[color], writingDirection },
+        variantStyles[variant],
+        colorStyles[color],
+        styles[writingDirection],
         isCentered && styles.centered,
         style
       ]}
@@ -36,6 +37,14 @@ export function AppText({
   );
 }
 
+const variantStyles = StyleSheet.create(typography);
+
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }]))
+);
+
 const styles = StyleSheet.create({
+  ltr: { writingDirection: "ltr" },
+  rtl: { writingDirection: "rtl" },
   centered: { textAlign: "center" }
 });

@@ -10,12 +10,24 @@ function applyEntry(rides, { event, trip, inspectionSeed }, fareContext) {
   return ride ? insertRide(rides, applyRideEvent(ride, resolvedEvent, fareContext)) : rides;
 }
 
+const replayResultsByEntry = new WeakMap();
+
+/** Reuses the last result for the same inputs, so that a new event does not replay a long outbox. */
+function applyEntryMemoized(rides, entry, standing) {
+  const previous = replayResultsByEntry.get(entry);
+  if (previous?.rides === rides && previous.standing === standing) return previous.result;
+  const result = applyEntry(rides, entry, standing);
+  replayResultsByEntry.set(entry, { rides, standing, result });
+  return result;
+}
+
 /**
- * Returns the rider's rides in time order: the server's `rides` with the outbox `entries` replayed
+ * Returns the rider's rides in time order: `standing.rides` with the outbox `entries` replayed
  * over them. An entry that a server ride already includes is skipped, since it could undo a later
  * change. Each ride gains a `syncState` of "pending", "synced" or "refused".
  */
-export function projectRides({ rides: serverRides, ...fareContext }, entries) {
+export function projectRides(standing, entries) {
+  const serverRides = standing.rides;
   const findRideIds = (predicate) =>
     new Set(entries.filter(predicate).map(({ event }) => event.rideId));
   const pendingIds = findRideIds(({ status }) => status === "pending");
@@ -31,7 +43,7 @@ export function projectRides({ rides: serverRides, ...fareContext }, entries) {
   function replayEntries(initialRides, predicate) {
     return entries
       .filter(predicate)
-      .reduce((rides, entry) => applyEntry(rides, entry, fareContext), initialRides);
+      .reduce((rides, entry) => applyEntryMemoized(rides, entry, standing), initialRides);
   }
 
   function getSyncState({ id }) {

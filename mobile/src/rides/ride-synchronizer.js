@@ -72,9 +72,12 @@ export function createRideSynchronizer({ store, outbox, sender, standingCache, c
     return queuedRun;
   }
 
+  /** The request starts in a later task, so that the screen shows the saved event first. */
   function sendFreshEvent(eventId) {
     freshEventId = eventId;
-    return synchronize();
+    setTimeout(() => {
+      if (freshEventId === eventId) synchronize();
+    }, 0);
   }
 
   return { refreshStanding, synchronize, sendFreshEvent };

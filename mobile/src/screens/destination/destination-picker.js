@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
@@ -40,8 +40,10 @@ export function DestinationPicker({
   const [hasFareChanged, setHasFareChanged] = useState(false);
   // The saved ride would reprice the list during the exit transition, so Confirm freezes its inputs.
   const [confirmedInputs, setConfirmedInputs] = useState(null);
-  const liveInputs = { ...useFareQuoter(activeRide), currentRide: activeRide };
-  const { rides, quoteTrip, currentRide } = confirmedInputs ?? liveInputs;
+  const isConfirmed = useRef(false);
+  const liveInputs = useFareQuoter(activeRide);
+  const inputs = confirmedInputs ?? liveInputs;
+  const { rides, quoteTrip, currentRide } = inputs;
   const destinations = useQuotedDestinations(boarding, quoteTrip);
   const selected = destinations.find(({ key }) => key === selectedKey);
 
@@ -51,21 +53,27 @@ export function DestinationPicker({
     setHasFareChanged(false);
   }, []);
 
-  async function confirmSelection() {
-    if (confirmedInputs) return;
+  const confirmSelection = useCallback(async () => {
+    if (isConfirmed.current) return;
     // The timer that reprices the list can fire late, and the fare shown must be the one billed.
     const isOutdated =
-      quoteTrip(selected.trip, clock.now()).fareAgorot !== selected.quote.fareAgorot;
+      inputs.quoteTrip(selected.trip, clock.now()).fareAgorot !== selected.quote.fareAgorot;
     setHasFareChanged(isOutdated);
     if (isOutdated) return;
-    setConfirmedInputs(liveInputs);
+    isConfirmed.current = true;
+    setConfirmedInputs(inputs);
     try {
       await onConfirm(selected.trip);
     } catch (error) {
+      isConfirmed.current = false;
       setConfirmedInputs(null);
       throw error;
     }
-  }
+  }, [inputs, selected, clock, onConfirm]);
+  const handleConfirm = useCallback(
+    () => runAction(confirmSelection),
+    [runAction, confirmSelection]
+  );
 
   return (
     <View style={styles.picker}>
@@ -92,7 +100,7 @@ export function DestinationPicker({
           rides={rides}
           currentFareAgorot={currentRide?.fareAgorot}
           errorMessage={hasFareChanged ? t("destination.fareChanged") : errorMessage}
-          onConfirm={() => runAction(confirmSelection)}
+          onConfirm={handleConfirm}
         />
       )}
     </View>

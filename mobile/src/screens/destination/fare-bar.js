@@ -77,7 +77,8 @@ const FareSummary = memo(function FareSummary({ quote, rides, currentFareAgorot 
 });
 
 /** The fare of `quote` with its reason, above Confirm. `currentFareAgorot` is the fare it replaces. */
-export function FareBar({ quote, rides, currentFareAgorot, errorMessage, onConfirm }) {
+export const FareBar = memo(function FareBar(props) {
+  const { quote, rides, currentFareAgorot, errorMessage, onConfirm } = props;
   const { t } = useTranslation("ride");
   const paddingBottom = useBottomClearance();
   const translateY = useEntranceOffset();
@@ -89,7 +90,7 @@ export function FareBar({ quote, rides, currentFareAgorot, errorMessage, onConfi
       <Button label={t("destination.confirm")} onPress={onConfirm} />
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

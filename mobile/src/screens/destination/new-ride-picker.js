@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useNavigation } from "expo-router";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
 
@@ -11,31 +12,35 @@ import { openTicket } from "@/screens/ticket/open-ticket";
 // A screen reader drops an announcement that is made during a screen transition.
 const ANNOUNCEMENT_DELAY_MS = 700;
 
+function announceRide({ toStopName, fareAgorot }, t, { formatName, formatPrice }) {
+  const values = { stop: formatName(toStopName), price: formatPrice(fareAgorot) };
+  AccessibilityInfo.announceForAccessibility(t("ride:destination.started", values));
+}
+
 /** The DestinationPicker that starts a ride at the scanned `validator`, or shows its refusal. */
 export function NewRidePicker({ validator, canShowRefusal, ...pickerProps }) {
   const { t } = useTranslation("ride");
-  const { formatName, formatPrice } = useFormat();
+  const format = useFormat();
+  const navigation = useNavigation();
   const engine = useRideEngine();
   const refusalCode = useStartRefusal({ isValidatorEnabled: validator.enabled });
   // The ride being started must not refuse itself as "ride_active".
   const [isStarting, setIsStarting] = useState(false);
 
-  function announceRide({ toStopName, fareAgorot }) {
-    const values = { stop: formatName(toStopName), price: formatPrice(fareAgorot) };
-    AccessibilityInfo.announceForAccessibility(t("destination.started", values));
-  }
-
-  async function startRide(trip) {
-    setIsStarting(true);
-    try {
-      const ride = await engine.startRide({ validator, trip });
-      openTicket(ride.id);
-      setTimeout(() => announceRide(ride), ANNOUNCEMENT_DELAY_MS);
-    } catch (error) {
-      setIsStarting(false);
-      throw error;
-    }
-  }
+  const startRide = useCallback(
+    async (trip) => {
+      setIsStarting(true);
+      try {
+        const ride = await engine.startRide({ validator, trip });
+        openTicket(navigation, ride.id);
+        setTimeout(() => announceRide(ride, t, format), ANNOUNCEMENT_DELAY_MS);
+      } catch (error) {
+        setIsStarting(false);
+        throw error;
+      }
+    },
+    [engine, validator, navigation, t, format]
+  );
 
   return (
     <>

@@ -3,8 +3,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { DeferredContent } from "@/components/deferred-content";
 import { StatusPill } from "@/components/status-pill";
-import { modeColors, spacing } from "@/design/tokens";
+import { modeColors, sizes, spacing } from "@/design/tokens";
 import { useFormat } from "@/hooks/use-format";
 import { BoardingCard } from "@/screens/destination/boarding-card";
 import { LineSegment } from "@/screens/destination/line-segment";
@@ -54,13 +55,19 @@ export function StopListHeader({
         <View style={styles.toolsRow}>
           <LineSegment color={modeColors[boarding.line.mode]} />
           <View style={styles.tools}>
-            {hasSearch && <StopSearch query={query} onChange={onQueryChange} />}
+            {hasSearch && (
+              <DeferredContent placeholderStyle={styles.searchPlaceholder}>
+                <StopSearch query={query} onChange={onQueryChange} />
+              </DeferredContent>
+            )}
             {hasShortcuts && (
-              <RecentDestinations
-                destinations={recentDestinations}
-                selectedKey={selectedKey}
-                onSelect={onSelect}
-              />
+              <DeferredContent placeholderStyle={styles.shortcutsPlaceholder}>
+                <RecentDestinations
+                  destinations={recentDestinations}
+                  selectedKey={selectedKey}
+                  onSelect={onSelect}
+                />
+              </DeferredContent>
             )}
             {hasTransferHint && <TransferHint creditAgorot={creditAgorot} />}
           </View>
@@ -73,5 +80,7 @@ export function StopListHeader({
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg },
   toolsRow: { flexDirection: "row", gap: spacing.md, paddingStart: spacing.lg },
-  tools: { flex: 1, gap: spacing.md, paddingTop: spacing.md }
+  tools: { flex: 1, gap: spacing.md, paddingTop: spacing.md },
+  searchPlaceholder: { height: sizes.control },
+  shortcutsPlaceholder: { height: sizes.touchTarget }
 });

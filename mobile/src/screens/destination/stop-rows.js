@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Touchable } from "@/components/touchable";
 import { modeColors, radii, sizes, spacing, withAlpha } from "@/design/tokens";
-import { LineSegment } from "@/screens/destination/line-segment";
+import { LineOverlay } from "@/screens/destination/line-segment";
 import { formatBandName } from "@/screens/ticket/fare-reason";
 
 const MIN_NAME_WIDTH = 140;
@@ -14,7 +14,7 @@ export const BandRow = memo(function BandRow({ quote, t, format }) {
   const color = modeColors[quote.mode];
   return (
     <View style={styles.row}>
-      <LineSegment color={color} />
+      <LineOverlay color={color} style={styles.line} />
       <View style={styles.band}>
         <AppText role="heading" variant="label" style={[styles.bandName, { color }]}>
           {formatBandName(quote, t, format)}
@@ -45,7 +45,12 @@ export const StopRow = memo(function StopRow(props) {
       onPress={() => onSelect(key)}
       style={[styles.row, isSelected && { backgroundColor: withAlpha(color, 0.16) }]}
     >
-      <LineSegment color={color} marker={isSelected ? "checked" : "hollow"} isLast={isLast} />
+      <LineOverlay
+        color={color}
+        marker={isSelected ? "checked" : "hollow"}
+        isLast={isLast}
+        style={styles.line}
+      />
       <View style={styles.stop}>
         <View style={styles.texts}>
           <AppText variant="bodyStrong">{name}</AppText>
@@ -64,11 +69,12 @@ export const StopRow = memo(function StopRow(props) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
-    gap: spacing.md,
     marginHorizontal: spacing.lg,
-    paddingHorizontal: spacing.lg,
+    paddingStart: spacing.lg + sizes.iconLarge + spacing.md,
+    paddingEnd: spacing.lg,
     borderRadius: radii.lg
   },
+  line: { marginStart: spacing.lg },
   // With large text the fare wraps below the name.
   stop: {
     flex: 1,

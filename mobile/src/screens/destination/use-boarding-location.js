@@ -2,6 +2,7 @@ import { locateBoardingIndex } from "@kavli/rules/boarding-stops";
 import { useMemo, useState } from "react";
 
 import { useCurrentPosition } from "@/hooks/use-current-position";
+import { useIsFirstRenderDone } from "@/hooks/use-is-first-render-done";
 import { getScanPosition } from "@/screens/scan/scan-position-store";
 
 /**
@@ -11,7 +12,8 @@ import { getScanPosition } from "@/screens/scan/scan-position-store";
  */
 export function useBoardingLocation(boarding) {
   const [scanPosition] = useState(getScanPosition);
-  const current = useCurrentPosition({ isEnabled: scanPosition === null });
+  const isFirstRenderDone = useIsFirstRenderDone();
+  const current = useCurrentPosition({ isEnabled: scanPosition === null && isFirstRenderDone });
   const [prefersNearestFirst, setPrefersNearestFirst] = useState(scanPosition !== null);
   const position = scanPosition ?? current.position;
 

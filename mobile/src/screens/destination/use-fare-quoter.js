@@ -11,8 +11,9 @@ const getIntervalStart = (state, now) => getInterval(state, now).start;
 const getRemainingMs = (state, now) => getInterval(state, now).end - now;
 
 /**
- * Returns { rides, quoteTrip(trip, now?) }, which quotes a new ride or, given `activeRide`, a change
- * of its destination. The result changes identity only when a fare may have changed.
+ * Returns { rides, currentRide, quoteTrip(trip, now?) }, which quotes a new ride or, given
+ * `activeRide`, a change of its destination. The result changes identity only when a fare may have
+ * changed.
  */
 export function useFareQuoter(activeRide) {
   const rides = useRecordedRides();
@@ -25,6 +26,6 @@ export function useFareQuoter(activeRide) {
       if (!activeRide) return quoteNewRide(inputs);
       return quoteDestinationChange({ ...inputs, ride: activeRide });
     }
-    return { rides, quoteTrip };
+    return { rides, currentRide: activeRide, quoteTrip };
   }, [rides, pricing, discountGrants, activeRide, intervalStart]);
 }

@@ -2,6 +2,7 @@ import CloudCheck from "lucide-react-native/icons/cloud-check";
 import CloudDownload from "lucide-react-native/icons/cloud-download";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
@@ -29,8 +30,11 @@ function useOfflineStatus() {
   return hasPendingEvents && hasSyncFailed ? "pending" : catalogueStatus;
 }
 
-export function OfflineStatus() {
+const StatusLine = memo(function StatusLine({ status }) {
   const { t } = useTranslation("home");
-  const status = useOfflineStatus();
   return <IconText icon={STATUS_ICONS[status]} color="textMuted" text={t(`offline.${status}`)} />;
+});
+
+export function OfflineStatus() {
+  return <StatusLine status={useOfflineStatus()} />;
 }

@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -43,6 +43,7 @@ export function ReconnectAction() {
 
 export function EndRideAction() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatName, formatTime } = useFormat();
   const engine = useRideEngine();
   const { runAction, errorMessage } = useRideAction();
@@ -70,7 +71,7 @@ export function EndRideAction() {
         label={t("common:actions.showTicket")}
         variant="ghost"
         isCompact
-        onPress={() => openTicket(ride.id)}
+        onPress={() => openTicket(navigation, ride.id)}
       />
     </>
   );

@@ -26,22 +26,17 @@ const REFUSALS = {
   ride_active: { icon: Ticket, tone: "info", Action: EndRideAction }
 };
 
-/** Open while `refusalCode` is set. The rider cannot go on, so closing it leaves the screen. */
-export function RefusalSheet({ refusalCode }) {
+function ShownRefusalSheet({ shownCode, isRefused }) {
   const { t } = useTranslation("ride");
   const { getName } = useFormat();
   const isFocused = useIsFocused();
   const [isDismissed, setIsDismissed] = useState(false);
-  // The latest refusal stays rendered while the sheet slides out.
-  const [shownCode, setShownCode] = useState(refusalCode);
-  if (refusalCode && refusalCode !== shownCode) setShownCode(refusalCode);
-  if (!shownCode) return null;
 
   const { icon, tone, Action } = REFUSALS[shownCode];
   const dismissSheet = () => setIsDismissed(true);
   return (
     <Sheet
-      isVisible={Boolean(refusalCode) && isFocused && !isDismissed}
+      isVisible={isRefused && isFocused && !isDismissed}
       onClose={dismissSheet}
       onHidden={isDismissed ? goBack : undefined}
       icon={icon}
@@ -52,4 +47,13 @@ export function RefusalSheet({ refusalCode }) {
       <Action onDismiss={dismissSheet} />
     </Sheet>
   );
+}
+
+/** Open while `refusalCode` is set. The rider cannot go on, so closing it leaves the screen. */
+export function RefusalSheet({ refusalCode }) {
+  // The latest refusal stays rendered while the sheet slides out.
+  const [shownCode, setShownCode] = useState(refusalCode);
+  if (refusalCode && refusalCode !== shownCode) setShownCode(refusalCode);
+  if (!shownCode) return null;
+  return <ShownRefusalSheet shownCode={shownCode} isRefused={Boolean(refusalCode)} />;
 }

@@ -1,5 +1,5 @@
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
-import { router, useFocusEffect } from "expo-router";
+import { useFocusEffect, useNavigation } from "expo-router";
 import { useCallback, useRef } from "react";
 import { Keyboard } from "react-native";
 
@@ -7,6 +7,7 @@ import { usePrefetchBoarding } from "@/hooks/use-boarding";
 
 /** Returns a function that opens Destination for a code, once each time this screen has focus. */
 export function useOpenDestination() {
+  const navigation = useNavigation();
   const prefetchBoarding = usePrefetchBoarding();
   // A ref, because the camera reports the same sticker again before React can render.
   const hasOpened = useRef(false);
@@ -23,6 +24,7 @@ export function useOpenDestination() {
     impactAsync(ImpactFeedbackStyle.Medium).catch(() => {});
     Keyboard.dismiss();
     await prefetchBoarding(code);
-    router.push(`/v/${code}`);
+    // `router.push` would first render the root and parse a URL.
+    navigation.push("v/[code]", { code });
   };
 }

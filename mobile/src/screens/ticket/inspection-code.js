@@ -4,26 +4,20 @@ import {
   INSPECTION_SLOT_MS
 } from "@kavli/rules/inspection-code";
 import { SECOND_MS } from "@kavli/rules/time";
-import { memo, useEffect } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Circle } from "react-native-progress";
-import QRCode from "react-native-qrcode-svg";
 
 import { AppText } from "@/components/app-text";
+import { DeferredContent } from "@/components/deferred-content";
 import { colors, modeColors, radii, sizes, spacing } from "@/design/tokens";
 import { useDevice } from "@/device/device-context";
 import { useScreenActive } from "@/hooks/use-screen-active";
 import { useNow } from "@/rides/ride-hooks";
+import { QrSymbol } from "@/screens/ticket/qr-symbol";
 
-const PAD_SIZE = 264;
-const QUIET_ZONE_MODULE_COUNT = 4;
-// The shortest inspection code needs a symbol of this many modules a side.
-const MIN_SYMBOL_MODULE_COUNT = 41;
-const QUIET_ZONE = Math.ceil((PAD_SIZE * QUIET_ZONE_MODULE_COUNT) / MIN_SYMBOL_MODULE_COUNT);
 const RING_THICKNESS = 4;
-
-const MemoizedQrCode = memo(QRCode);
 
 /** Keeps the display bright, awake and free of screenshots while the code is in front. */
 function useTicketMode() {
@@ -67,15 +61,11 @@ export function InspectionCode({ ride }) {
   return (
     <View style={styles.container}>
       <View accessible role="img" aria-label={t("ticket.code")} style={styles.pad}>
-        <MemoizedQrCode
-          value={formatInspectionCode(ride, slot)}
-          size={PAD_SIZE}
-          quietZone={QUIET_ZONE}
-          color={colors.black}
-          backgroundColor={colors.white}
-        />
+        <QrSymbol text={formatInspectionCode(ride, slot)} />
       </View>
-      <CountdownRing color={modeColors[ride.mode]} />
+      <DeferredContent placeholderStyle={styles.ringPlaceholder}>
+        <CountdownRing color={modeColors[ride.mode]} />
+      </DeferredContent>
     </View>
   );
 }
@@ -90,5 +80,6 @@ const styles = StyleSheet.create({
   },
   pad: { overflow: "hidden", borderRadius: radii.lg },
   ring: { alignItems: "center", justifyContent: "center" },
+  ringPlaceholder: { width: sizes.iconCircle, height: sizes.iconCircle },
   seconds: { position: "absolute", fontVariant: ["tabular-nums"] }
 });

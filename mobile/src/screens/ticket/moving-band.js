@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 import { Animated, Easing, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Path, Svg } from "react-native-svg";
 
+import { DeferredContent } from "@/components/deferred-content";
 import { colors } from "@/design/tokens";
 import { useDirection } from "@/hooks/use-direction";
 import { useReducedMotion } from "@/hooks/use-reduced-motion";
@@ -18,8 +19,7 @@ function createChevronPath(width) {
   return Array.from({ length: chevronCount }, drawChevron).join(" ");
 }
 
-/** Chevrons that travel in the reading direction, which a screenshot cannot reproduce. */
-export function MovingBand({ color }) {
+function Chevrons({ color }) {
   const width = useWindowDimensions().width + CHEVRON_PITCH;
   const isRightToLeft = useDirection() === "rtl";
   const isMotionReduced = useReducedMotion();
@@ -44,12 +44,21 @@ export function MovingBand({ color }) {
 
   const transform = [{ scaleX: isRightToLeft ? -1 : 1 }, { translateX: offset }];
   return (
+    <Animated.View style={[styles.chevrons, { width, transform }]}>
+      <Svg width={width} height={BAND_HEIGHT}>
+        <Path d={createChevronPath(width)} fill={color} />
+      </Svg>
+    </Animated.View>
+  );
+}
+
+/** Chevrons that travel in the reading direction, which a screenshot cannot reproduce. */
+export function MovingBand({ color }) {
+  return (
     <View aria-hidden style={styles.band}>
-      <Animated.View style={[styles.chevrons, { width, transform }]}>
-        <Svg width={width} height={BAND_HEIGHT}>
-          <Path d={createChevronPath(width)} fill={color} />
-        </Svg>
-      </Animated.View>
+      <DeferredContent>
+        <Chevrons color={color} />
+      </DeferredContent>
     </View>
   );
 }

@@ -1,7 +1,6 @@
-import { router } from "expo-router";
-
 /** Shows the ticket of `rideId` directly above the tabs, so that Back does not open the camera. */
-export function openTicket(rideId) {
-  router.dismissAll();
-  router.push(`/ticket/${rideId}`);
+export function openTicket(navigation, rideId) {
+  const [tabsRoute] = navigation.getState().routes;
+  const ticketRoute = { name: "ticket/[id]", params: { id: rideId } };
+  navigation.reset({ index: 1, routes: [tabsRoute, ticketRoute] });
 }

@@ -1,5 +1,5 @@
 import { RIDE_REFUSAL_MESSAGES } from "@kavli/rules/ride-messages";
-import { useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 
 import { useFormat } from "@/hooks/use-format";
 import { RideRefusalError } from "@/rides/ride-actions";
@@ -13,7 +13,7 @@ export function useRideAction() {
   const isRunning = useRef(false);
   const [refusalCode, setRefusalCode] = useState(null);
 
-  async function runAction(action) {
+  const runAction = useCallback(async (action) => {
     if (isRunning.current) return;
     isRunning.current = true;
     setRefusalCode(null);
@@ -25,7 +25,7 @@ export function useRideAction() {
     } finally {
       isRunning.current = false;
     }
-  }
+  }, []);
 
   return { runAction, errorMessage: refusalCode && getName(RIDE_REFUSAL_MESSAGES[refusalCode]) };
 }
