@@ -2,6 +2,7 @@ import { once } from "node:events";
 import fs from "node:fs";
 
 import { createBackend } from "./src/backend.js";
+import { startBackgroundCheckpoints } from "./src/core/checkpoints.js";
 import { ConfigError, loadServerConfig } from "./src/core/config.js";
 import { createLogger } from "./src/core/logger.js";
 import { createAdapters } from "./src/outside/adapters.js";
@@ -17,6 +18,7 @@ async function runServer() {
 
   const server = backend.app.listen(config.port, config.host);
   await once(server, "listening");
+  const stopBackgroundCheckpoints = startBackgroundCheckpoints(backend.context);
   backend.scheduler.startPolling();
   const shutdownRequest = Promise.race([once(process, "SIGINT"), once(process, "SIGTERM")]);
   logger.info({ port: server.address().port }, "listening");
@@ -25,6 +27,7 @@ async function runServer() {
   server.close();
   setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
   await once(server, "close");
+  await stopBackgroundCheckpoints();
   await backend.close();
   logger.info("stopped");
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { getPeriodAt, getPeriodCloseTimestamp, getPeriodOpenTimestamp } from "@kavli/rules/periods";
+import { createTimeOrderedUuid } from "@kavli/rules/uuid";
 
 import { getNextDailyRunTimestamp } from "./daily-schedule.js";
 
@@ -32,7 +33,7 @@ export function ensurePeriod({ database, getPricing }, userId, timestamp) {
 
   const { utcOffsets } = getPricing();
   const { start, end } = getPeriodAt(timestamp, utcOffsets);
-  const id = randomUUID();
+  const id = createTimeOrderedUuid(timestamp, randomUUID());
   const opensAt = getPeriodOpenTimestamp({ start }, utcOffsets);
   const closesAt = getPeriodCloseTimestamp({ end }, utcOffsets);
   database.run(

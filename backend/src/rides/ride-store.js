@@ -1,5 +1,6 @@
+import { getTransferDeadline } from "@kavli/rules/fares";
 import { getPeriodCloseTimestamp, getPeriodOpenTimestamp } from "@kavli/rules/periods";
-import { isRideActive } from "@kavli/rules/ride-lifecycle";
+import { getValidUntil, isRideActive } from "@kavli/rules/ride-lifecycle";
 
 const COLUMNS = [
   "id",
@@ -89,13 +90,18 @@ export function hasActiveRide(context, userId, timestamp) {
   return latestRide !== undefined && isRideActive(latestRide, timestamp);
 }
 
+/** Skips a ride too old to overlap or to give transfer credit, since its row is rarely in memory. */
 function findPreviousBillableRow(database, rideKey) {
-  return database.get(
-    `SELECT * FROM rides
+  const timing = database.get(
+    `SELECT rowid, state, startedAt, durationSeconds FROM rides
      WHERE userId = :userId AND (startedAt, id) < (:startedAt, :id) AND state <> 'cancelled'
      ORDER BY startedAt DESC, id DESC`,
     rideKey
   );
+  if (!timing) return undefined;
+  const relevantUntil = Math.max(getValidUntil(timing), getTransferDeadline(timing));
+  if (timing.state !== "active" && rideKey.startedAt > relevantUntil) return undefined;
+  return database.get("SELECT * FROM rides WHERE rowid = ?", timing.rowid);
 }
 
 function findNextRow(database, rideKey) {
