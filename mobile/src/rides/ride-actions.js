@@ -3,6 +3,7 @@ import { signRideEvent } from "@kavli/rules/ride-events";
 import { canCancelRide, isRideActive } from "@kavli/rules/ride-lifecycle";
 import { findRideRefusal } from "@kavli/rules/ride-refusals";
 import { formatIsoTimestamp, SECOND_MS } from "@kavli/rules/time";
+import { createTimeOrderedUuid } from "@kavli/rules/uuid";
 
 const DOUBLE_PRESS_WINDOW_MS = 2 * SECOND_MS;
 
@@ -107,7 +108,7 @@ export function createRideActions({ store, outbox, clock, getDevice, generateUui
     if (refusalCode) throw new RideRefusalError(refusalCode);
     return saveEvent({
       type: "start",
-      rideId: generateUuid(),
+      rideId: createTimeOrderedUuid(now, generateUuid()),
       validatorCode: validator.code,
       trip
     });
