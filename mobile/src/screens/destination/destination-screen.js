@@ -5,6 +5,7 @@ import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/banner";
+import { DeferredContent } from "@/components/deferred-content";
 import { Screen } from "@/components/screen";
 import { useFormat } from "@/hooks/use-format";
 import { useAreRidesLoaded } from "@/rides/ride-hooks";
@@ -44,7 +45,11 @@ function Destination({ code }) {
     <>
       <Screen
         title={t("destination.title")}
-        headerAction={<LocationButton location={location} />}
+        headerAction={
+          <DeferredContent>
+            <LocationButton location={location} />
+          </DeferredContent>
+        }
         isScrollable={status !== "ready"}
       >
         {status === "ready" ? (

@@ -26,10 +26,18 @@ function TransferDeadline({ ride }) {
   return <IconText icon={Clock} text={t("fare.transferUntil", { time: formatTime(deadline) })} />;
 }
 
-export function BoardingPass({ ride, hasFareDetails }) {
-  const { t } = useTranslation("ride");
+function TicketFareDetails({ ride }) {
   const rides = useRecordedRides();
   const isLatestRide = rides.findLast(isRideBillable)?.id === ride.id;
+  return (
+    <FareDetails ride={ride} rides={rides}>
+      {isLatestRide && <TransferDeadline ride={ride} />}
+    </FareDetails>
+  );
+}
+
+export function BoardingPass({ ride, hasFareDetails }) {
+  const { t } = useTranslation("ride");
   return (
     <View style={styles.pass}>
       <PassHeader ride={ride} />
@@ -49,11 +57,7 @@ export function BoardingPass({ ride, hasFareDetails }) {
       )}
       <View style={styles.details}>
         <TicketFacts ride={ride} />
-        {hasFareDetails && ride.syncState !== "refused" && (
-          <FareDetails ride={ride} rides={rides}>
-            {isLatestRide && <TransferDeadline ride={ride} />}
-          </FareDetails>
-        )}
+        {hasFareDetails && ride.syncState !== "refused" && <TicketFareDetails ride={ride} />}
       </View>
     </View>
   );
