@@ -5,6 +5,9 @@ const TIME_ZONE = "Asia/Jerusalem";
 const FIRST_OFFSET_DATE = new Date("2025-01-01T00:00:00Z");
 const OFFSET_YEARS_AHEAD = 10;
 
+// Read once per process, on first use.
+let utcOffsets;
+
 /** Reads Israel's UTC offsets from Node's time zone database, so a change in law needs no app release. */
 function readUtcOffsets() {
   const end = new Date(Date.UTC(new Date().getUTCFullYear() + OFFSET_YEARS_AHEAD, 0));
@@ -20,7 +23,6 @@ function readUtcOffsets() {
  * process inserts or deletes a row of `tariffs`.
  */
 export function createPricingReader(database) {
-  let utcOffsets;
   let cache;
   return function getPricing() {
     const { tariffIds } = database.get("SELECT group_concat(id) AS tariffIds FROM tariffs");
