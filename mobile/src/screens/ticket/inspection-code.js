@@ -19,7 +19,7 @@ import { QrSymbol } from "@/screens/ticket/qr-symbol";
 
 const RING_THICKNESS = 4;
 
-/** Keeps the display bright, awake and free of screenshots while the code is in front. */
+/** Enables the device's ticket mode while the code is in front. */
 function useTicketMode() {
   const { screen } = useDevice();
   const isScreenActive = useScreenActive();
