@@ -71,10 +71,7 @@ describe(`${RIDE_COUNT} rides on two phones over a faulty network, seed ${SEED}`
     for (const { phones, serverRides } of results) {
       for (const { entries, rides } of phones.map((phone) => phone.getState())) {
         const expectedRides = serverRides.slice(-rides.length);
-        assert.deepEqual(
-          entries.filter(({ status }) => status !== "accepted"),
-          []
-        );
+        assert.deepEqual(entries, []);
         assert.deepEqual(
           rides,
           expectedRides.map((ride) => ({ ...ride, syncState: "synced" }))

@@ -10,6 +10,11 @@ const TRIP_NAMES = ["bus8Km", "bus30Km", "bus100Km", "bus280Km", "rail10Km", "ra
 const MAX_PAUSES_MS = [20 * SECOND_MS, MINUTE_MS, MINUTE_MS, 20 * MINUTE_MS, 4 * HOUR_MS];
 const STEPS_PER_SERVER_RESTART = 150;
 
+/** An undismissed notice keeps its ride in the outbox. */
+async function dismissNotices(phone) {
+  for (const { event } of phone.getState().entries) await phone.engine.dismissNotice(event.eventId);
+}
+
 /**
  * Simulates one rider with two phones until `rideCount` tickets have been shown, then lets both
  * phones sync. Returns { rider, phones, ticketIds, shownFares }. Each item of `shownFares` is a
@@ -82,6 +87,9 @@ export async function simulateRider({ backend, random, network, rideCount }) {
 
   await network.deliverAllDelayedRequests();
   // The second pass gives the first phone the rides that the second one sent.
-  for (const phone of [...phones, ...phones]) await phone.reconnect();
+  for (const phone of [...phones, ...phones]) {
+    await dismissNotices(phone);
+    await phone.reconnect();
+  }
   return { rider, phones, ticketIds, shownFares };
 }
