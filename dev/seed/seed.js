@@ -1,7 +1,7 @@
 import path from "node:path";
 
-import { getPeriodDates } from "@kavli/rules/periods";
-import { addDaysToDate, getIsraelDate, getIsraelTimestamp } from "@kavli/rules/time";
+import { getPeriodAt, getPeriodDates } from "@kavli/rules/periods";
+import { addDaysToDate, getIsraelTimestamp } from "@kavli/rules/time";
 
 import { findUser } from "../../backend/src/account/user-store.js";
 import { createInspector } from "../../backend/src/inspections/inspector-store.js";
@@ -18,7 +18,7 @@ const THURSDAY = 4;
 const STUDENT_DAY_COUNT = 3;
 
 function getPreviousPeriod(timestamp, utcOffsets) {
-  const { start } = getPeriodDates(getIsraelDate(timestamp, utcOffsets));
+  const { start } = getPeriodAt(timestamp, utcOffsets);
   return getPeriodDates(addDaysToDate(start, -1));
 }
 

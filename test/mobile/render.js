@@ -24,7 +24,7 @@ export function advanceTime(durationMs = 0) {
 }
 
 /** Clears the in-memory stores, as a new process would. Storage keeps its contents. */
-export function resetStores() {
+function resetStores() {
   useSessionStore.setState(useSessionStore.getInitialState(), true);
   useLanguageStore.setState(useLanguageStore.getInitialState(), true);
 }

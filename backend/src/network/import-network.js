@@ -3,6 +3,7 @@ import fs from "node:fs/promises";
 import Sqlite from "better-sqlite3";
 
 import { OfficeError } from "../core/errors.js";
+import { syncToDisk } from "../core/sync-to-disk.js";
 import { readFeed } from "./gtfs/read-feed.js";
 import { summarizeImport } from "./import/import-summary.js";
 import { loadValidatorRegistry } from "./import/validator-registry.js";
@@ -18,11 +19,6 @@ function acquireImportLock(lockPath) {
     connection.close();
     throw error.code === "SQLITE_BUSY" ? new OfficeError("Another import is running") : error;
   }
-}
-
-async function syncToDisk(fileOrDirectoryPath) {
-  const handle = await fs.open(fileOrDirectoryPath);
-  await handle.sync().finally(() => handle.close());
 }
 
 function buildNetworkFile(filePath, { feed, registry, dataDirectory }) {

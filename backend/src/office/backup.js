@@ -5,15 +5,10 @@ import Sqlite from "better-sqlite3";
 
 import { DATABASE_FILE_NAME } from "../core/database.js";
 import { OfficeError } from "../core/errors.js";
+import { syncToDisk } from "../core/sync-to-disk.js";
 import { getNetworkFilePath, getNetworkFileVersion } from "../network/network-file.js";
 
 const ALL_PAGES = 2 ** 31 - 1;
-
-function syncToDisk(filePath) {
-  const descriptor = fs.openSync(filePath, "r+");
-  fs.fsyncSync(descriptor);
-  fs.closeSync(descriptor);
-}
 
 /** Copies both databases, and starts over if an import replaced the network meanwhile. */
 async function copyDatabases({ config, database }, outputDirectory) {
@@ -56,7 +51,7 @@ export async function createBackup(context, outputDirectory) {
     for (const fileName of fs.readdirSync(stagingDirectory)) {
       const filePath = path.join(stagingDirectory, fileName);
       verifyDatabaseFile(filePath);
-      syncToDisk(filePath);
+      await syncToDisk(filePath);
       byteCount += fs.statSync(filePath).size;
     }
     fs.renameSync(stagingDirectory, outputDirectory);

@@ -2,7 +2,7 @@ import { revokeToken } from "@/services/auth-api";
 import { readRecord, writeRecord } from "@/state/record-storage";
 import { clearSession, useSessionStore } from "@/state/session-store";
 
-export const PENDING_REVOCATIONS_KEY = "kavli.pending-revocations";
+const PENDING_REVOCATIONS_KEY = "kavli.pending-revocations";
 
 async function readPendingTokens() {
   return (await readRecord(PENDING_REVOCATIONS_KEY))?.tokens ?? [];
