@@ -16,8 +16,8 @@ export { pressButton } from "./press-button.js";
 /** Sunday, 10:00:05 in Israel. */
 export const LAUNCH_TIME = Date.parse("2027-01-10T08:00:05Z");
 export const FIRST_CODE = "100001";
-/** The fake time that `renderRideApp` spends on the chained timeouts that deliver query results. */
-export const QUERY_SETTLING_MS = 5;
+/** The fake time that one call of `waitUntilSettled` takes. `renderRideApp` calls it once. */
+export const SCREEN_SETTLING_MS = 40;
 
 const KM_PER_DEGREE = 110.9;
 const BIDI_ISOLATES = /[\u2066-\u2069]/g;
@@ -95,6 +95,12 @@ export async function setAppState(appState) {
   await act(async () => [...appStateListeners].forEach((listener) => listener(appState)));
 }
 
+/** Runs a new screen's first frame and its queries, and then the first frame of their results. */
+export async function waitUntilSettled() {
+  await advanceTime(SCREEN_SETTLING_MS / 2);
+  await advanceTime(SCREEN_SETTLING_MS / 2);
+}
+
 /** Launches the app at LAUNCH_TIME. Ride events stay in the outbox unless `api` accepts them. */
 export async function renderRideApp({ line = TEST_LINE, standing = {}, api, ...options } = {}) {
   AppState.currentState = "active";
@@ -108,7 +114,7 @@ export async function renderRideApp({ line = TEST_LINE, standing = {}, api, ...o
     ...api
   };
   const result = await renderApp({ ...options, api: routes });
-  await advanceTime(QUERY_SETTLING_MS);
+  await waitUntilSettled();
   return { ...result, routes };
 }
 

@@ -2,7 +2,7 @@ import { HOUR_MS, SECOND_MS } from "@kavli/rules/time";
 import { replaceEqualDeep, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 
-import { useIsFirstRenderDone } from "@/hooks/use-is-first-render-done";
+import { useIsFirstFrameDrawn } from "@/hooks/use-is-first-frame-drawn";
 import { useCatalogue } from "@/rides/ride-hooks";
 import { fetchBoarding } from "@/services/validators-api";
 
@@ -41,7 +41,7 @@ function getStatus({ boarding, isUnknown, localQuery, serverQuery }) {
  */
 export function useBoarding(code) {
   const catalogue = useCatalogue();
-  const isFirstRenderDone = useIsFirstRenderDone();
+  const isFirstFrameDrawn = useIsFirstFrameDrawn();
   const enabled = code !== null;
   const localQuery = useQuery({ ...getCatalogueQueryOptions(catalogue, code), enabled });
   const serverQuery = useQuery({
@@ -50,7 +50,7 @@ export function useBoarding(code) {
     staleTime: 0,
     gcTime: SERVER_ANSWER_RETENTION_MS,
     meta: { isPersisted: false },
-    enabled: enabled && isFirstRenderDone
+    enabled: enabled && isFirstFrameDrawn
   });
 
   const hasServerAnswered = serverQuery.isFetchedAfterMount && serverQuery.isSuccess;

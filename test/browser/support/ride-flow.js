@@ -28,11 +28,13 @@ export async function typeValidatorCode(page, validatorCode) {
 
 /** Selects a stop on Destination. It searches first, because a long list renders only some rows. */
 export async function selectDestination(page, stopName) {
-  // The search field mounts after the first rows, so this waits for the page's queued tasks.
-  await page
-    .getByRole("radio")
-    .first()
-    .evaluate(() => globalThis.scheduler.postTask(() => {}, { priority: "background" }));
+  // The search field mounts in a task that follows the first frame of rows.
+  const firstRow = page.getByRole("radio").first();
+  await firstRow.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    await globalThis.scheduler.postTask(() => {}, { priority: "background" });
+  });
   const searchField = page.getByRole("textbox", { name: "Search stops" });
   if (await searchField.isVisible()) await searchField.fill(stopName);
   await getStopRow(page, stopName).first().click();

@@ -2,7 +2,7 @@ import { locateBoardingIndex } from "@kavli/rules/boarding-stops";
 import { useMemo, useState } from "react";
 
 import { useCurrentPosition } from "@/hooks/use-current-position";
-import { useIsFirstRenderDone } from "@/hooks/use-is-first-render-done";
+import { useIsFirstFrameDrawn } from "@/hooks/use-is-first-frame-drawn";
 import { getScanPosition } from "@/screens/scan/scan-position-store";
 
 /**
@@ -12,8 +12,8 @@ import { getScanPosition } from "@/screens/scan/scan-position-store";
  */
 export function useBoardingLocation(boarding) {
   const [scanPosition] = useState(getScanPosition);
-  const isFirstRenderDone = useIsFirstRenderDone();
-  const current = useCurrentPosition({ isEnabled: scanPosition === null && isFirstRenderDone });
+  const isFirstFrameDrawn = useIsFirstFrameDrawn();
+  const current = useCurrentPosition({ isEnabled: scanPosition === null && isFirstFrameDrawn });
   const [prefersNearestFirst, setPrefersNearestFirst] = useState(scanPosition !== null);
   const position = scanPosition ?? current.position;
 

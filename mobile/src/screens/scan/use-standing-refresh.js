@@ -1,13 +1,13 @@
 import { useEffect } from "react";
 
-import { useIsFirstRenderDone } from "@/hooks/use-is-first-render-done";
+import { useIsFirstFrameDrawn } from "@/hooks/use-is-first-frame-drawn";
 import { useRideEngine } from "@/rides/ride-hooks";
 
 /** Asks the server for the rider's standing when the screen opens, without waiting for it. */
 export function useStandingRefresh() {
   const engine = useRideEngine();
-  const isFirstRenderDone = useIsFirstRenderDone();
+  const isFirstFrameDrawn = useIsFirstFrameDrawn();
   useEffect(() => {
-    if (isFirstRenderDone) engine.refreshStanding();
-  }, [engine, isFirstRenderDone]);
+    if (isFirstFrameDrawn) engine.refreshStanding();
+  }, [engine, isFirstFrameDrawn]);
 }

@@ -7,7 +7,7 @@ import { EmptyState } from "@/components/empty-state";
 import { LoadingState } from "@/components/loading-state";
 import { Screen } from "@/components/screen";
 import { spacing } from "@/design/tokens";
-import { useIsFirstRenderDone } from "@/hooks/use-is-first-render-done";
+import { useIsFirstFrameDrawn } from "@/hooks/use-is-first-frame-drawn";
 import { useAreRidesLoaded, useRides, useSyncStatus } from "@/rides/ride-hooks";
 import { BoardingPass } from "@/screens/ticket/boarding-pass";
 import { TicketActions } from "@/screens/ticket/ticket-actions";
@@ -32,7 +32,7 @@ export function TicketScreen() {
   const { id: rideId } = useLocalSearchParams();
   const ride = useRides().find(({ id }) => id === rideId);
   // What an inspector needs is drawn first. The rest follows while the screen slides in.
-  const hasDetails = useIsFirstRenderDone();
+  const hasDetails = useIsFirstFrameDrawn();
   if (!ride) {
     return (
       <Screen title={t("ticket.title")}>

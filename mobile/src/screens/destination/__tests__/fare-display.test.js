@@ -9,7 +9,7 @@ import {
   listStopRows,
   pressButton,
   pressRadio,
-  QUERY_SETTLING_MS,
+  SCREEN_SETTLING_MS,
   queryText,
   renderRideApp
 } from "../../../../../test/mobile/ride-screens.js";
@@ -46,7 +46,7 @@ describe("transfer window that lapses on screen", () => {
 
   test("reprices the list at the first millisecond after it", async () => {
     await selectStop("Harbour", { rides });
-    await advanceTime(3 * SECOND_MS - QUERY_SETTLING_MS);
+    await advanceTime(3 * SECOND_MS - SCREEN_SETTLING_MS);
     expect(listStopRows()).toContain("Harbour, ₪6.50");
     expect(queryText("Transfer: you already paid ₪8.00")).toBeOnTheScreen();
 

@@ -9,7 +9,8 @@ import {
   listStopRows,
   pressButton,
   queryText,
-  renderRideApp
+  renderRideApp,
+  waitUntilSettled
 } from "../../../../../test/mobile/ride-screens.js";
 
 const url = `/v/${FIRST_CODE}`;
@@ -28,7 +29,7 @@ async function openAfterScanAt(position) {
   await renderRideApp({ url: "/scan" });
   await deliverPosition(position);
   act(() => router.push(url));
-  await advanceTime();
+  await waitUntilSettled();
 }
 
 beforeEach(() => {

@@ -12,7 +12,8 @@ import {
   pressRadio,
   queryText,
   renderRideApp,
-  setAppState
+  setAppState,
+  waitUntilSettled
 } from "../../../../../test/mobile/ride-screens.js";
 
 const queryCode = () => screen.queryByLabelText("Inspection code");
@@ -113,7 +114,7 @@ describe("free cancellation", () => {
 test("a change of destination shows the new fare before it is confirmed", async () => {
   const { ride } = await renderTicket();
   await pressButton("Change destination");
-  await advanceTime();
+  await waitUntilSettled();
   await pressRadio("Harbour");
   expect(queryText("New fare, instead of ₪8.00")).toBeOnTheScreen();
 
@@ -125,7 +126,7 @@ test("a change of destination shows the new fare before it is confirmed", async 
 test("a change that would close the ticket warns before it is confirmed", async () => {
   await renderTicket({ ageMs: 75 * MINUTE_MS, toStopId: "Harbour", durationSeconds: 1800 });
   await pressButton("Change destination");
-  await advanceTime();
+  await waitUntilSettled();
   await pressRadio("Museum");
   expect(queryText(/your ticket ends at once/)).toBeNull();
   await pressRadio("Market");
