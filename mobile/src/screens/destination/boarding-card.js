@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -13,7 +14,8 @@ const MIN_OPERATOR_WIDTH = 150;
 const MIN_STOP_NAME_WIDTH = 120;
 
 /** The line and the boarding stop, from which the stop list hangs. `onChange` is optional. */
-export function BoardingCard({ boarding: { line, stopIndex }, isConnected, onChange }) {
+export const BoardingCard = memo(function BoardingCard({ boarding, isConnected, onChange }) {
+  const { line, stopIndex } = boarding;
   const { t } = useTranslation("ride");
   const { formatName } = useFormat();
   return (
@@ -51,7 +53,7 @@ export function BoardingCard({ boarding: { line, stopIndex }, isConnected, onCha
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: {

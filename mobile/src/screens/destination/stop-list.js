@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import Flag from "lucide-react-native/icons/flag";
 import SearchX from "lucide-react-native/icons/search-x";
-import { memo, useCallback, useMemo, useState } from "react";
+import { Fragment, memo, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/empty-state";
@@ -10,11 +10,12 @@ import { useFormat } from "@/hooks/use-format";
 import { StopListHeader } from "@/screens/destination/stop-list-header";
 import { createListItems } from "@/screens/destination/stop-list-items";
 import { BandRow, StopRow } from "@/screens/destination/stop-rows";
+import { useItemPartition } from "@/screens/destination/use-item-partition";
 
 // Search results must start at the top instead of following the row that was visible before.
 const SCROLL_ANCHORING = { disabled: true };
-// By default the first screenful takes one layout pass for every two rows.
-const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 12 };
+// About four rows. Each further one is a cost when the list unmounts at Confirm.
+const OFFSCREEN_DRAW_DISTANCE = 250;
 
 const getItemKey = (item) => item.key;
 const getItemType = (item) => item.type;
@@ -41,6 +42,7 @@ export const StopList = memo(function StopList(props) {
     () => createListItems(destinations, { query, isNearestFirst }),
     [destinations, query, isNearestFirst]
   );
+  const { leadingItems, recycledItems } = useItemPartition(items);
 
   const renderItem = useCallback(
     ({ item }) =>
@@ -60,18 +62,26 @@ export const StopList = memo(function StopList(props) {
     [selectedKey, currentKey, onSelect, t, format]
   );
 
+  const header = (
+    <>
+      <StopListHeader {...props} query={query} onQueryChange={setQuery} />
+      {leadingItems.map((item) => (
+        <Fragment key={item.key}>{renderItem({ item })}</Fragment>
+      ))}
+      {items.length === 0 && <EmptyList isLastStop={destinations.length === 0} />}
+    </>
+  );
   return (
     <FlashList
       // A new order starts at the top, with the rows in reading order for a screen reader.
       key={isNearestFirst ? "distance" : "line"}
-      data={items}
+      data={recycledItems}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
-      ListHeaderComponent={<StopListHeader {...props} query={query} onQueryChange={setQuery} />}
-      ListEmptyComponent={<EmptyList isLastStop={destinations.length === 0} />}
+      ListHeaderComponent={header}
+      drawDistance={OFFSCREEN_DRAW_DISTANCE}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      overrideProps={FIRST_RENDER_OPTIONS}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       indicatorStyle="white"

@@ -30,6 +30,12 @@ describe("stop list", () => {
     expect(screen.queryByRole("button", { name: "Confirm" })).toBeNull();
   });
 
+  test("a line longer than the window lists each stop once, in order", async () => {
+    const stopEntries = Array.from({ length: 40 }, (_, index) => [`Stop ${index}`, index / 10]);
+    await renderRideApp({ url, line: buildLine(stopEntries) });
+    expect(listStopRows()).toEqual(stopEntries.slice(1).map(([name]) => `${name}, ₪8.00`));
+  });
+
   test("boarding a loop A B C B D at the second B offers only D", async () => {
     const line = buildLine([
       ["A", 0],
