@@ -11,6 +11,7 @@ import { Greeting } from "@/screens/home/greeting";
 import { OfflineStatus } from "@/screens/home/offline-status";
 import { RecentRides } from "@/screens/home/recent-rides";
 import { RideNotices } from "@/screens/home/ride-notices";
+import { RideScreenLoader } from "@/screens/home/ride-screen-loader";
 import { ScanButton } from "@/screens/home/scan-button";
 import { SpendingCard } from "@/screens/home/spending-card";
 import { NoticeList } from "@/screens/notices/notice-list";
@@ -33,6 +34,7 @@ const HomeContent = memo(function HomeContent({ activeRide, rides, isLoaded }) {
       <SurveyBanner />
       <RecentRides rides={billableRides} />
       {isLoaded && billableRides.length === 0 && <FirstRideGuide />}
+      {isLoaded && <RideScreenLoader />}
     </Screen>
   );
 });
