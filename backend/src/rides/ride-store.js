@@ -70,6 +70,20 @@ export function listRides({ database }, userId, fromTime, untilTime = Number.MAX
     .map(parseRideRow);
 }
 
+/** Returns the `toStopId` of the last `limit` billable rides before `untilTime`, in time order. */
+export function listDestinationIds({ database }, userId, { untilTime, limit }) {
+  return database
+    .all(
+      `SELECT toStopId FROM rides WHERE userId = ? AND startedAt < ? AND state <> 'cancelled'
+       ORDER BY startedAt DESC LIMIT ?`,
+      userId,
+      untilTime,
+      limit
+    )
+    .map(({ toStopId }) => toStopId)
+    .reverse();
+}
+
 export function listPeriodRides(context, period) {
   const { utcOffsets } = context.getPricing();
   const opensAt = getPeriodOpenTimestamp(period, utcOffsets);

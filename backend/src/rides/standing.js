@@ -4,8 +4,11 @@ import { DAY_MS, formatIsoTimestamp } from "@kavli/rules/time";
 
 import { listPeriods } from "../billing/period-store.js";
 import { getCardStatus } from "../cards/card-store.js";
-import { listRides } from "./ride-store.js";
+import { listDestinationIds, listRides } from "./ride-store.js";
 import { getFareContext, getProfileState } from "./rider-store.js";
+
+// Rides from earlier periods fill the phone's destination history up to this length.
+const DESTINATION_HISTORY_LENGTH = 40;
 
 function listWaivers(context, userId, currentPeriod) {
   return listPeriods(context, userId, { limit: 1 })
@@ -24,12 +27,17 @@ export function getStanding(context, userId) {
   const currentPeriod = getPeriodAt(now, utcOffsets);
   // The extra day covers a ride or a transfer chain that began before the period opened.
   const fromTime = getPeriodOpenTimestamp(currentPeriod, utcOffsets) - DAY_MS;
+  const rides = listRides(context, userId, fromTime);
   return {
     serverTime: formatIsoTimestamp(now),
     cardStatus: getCardStatus(context, userId),
     ...getProfileState(context, userId),
     ...fareContext,
     waivers: listWaivers(context, userId, currentPeriod),
-    rides: listRides(context, userId, fromTime).map(serializeRide)
+    rides: rides.map(serializeRide),
+    earlierDestinationIds: listDestinationIds(context, userId, {
+      untilTime: fromTime,
+      limit: Math.max(0, DESTINATION_HISTORY_LENGTH - rides.length)
+    })
   };
 }

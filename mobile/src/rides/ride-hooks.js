@@ -19,6 +19,9 @@ export const usePricing = () => useEngineState((state) => state.standing.pricing
 export const useWaivers = () => useEngineState((state) => state.standing.waivers);
 export const useUtcOffsets = () => useEngineState((state) => state.standing.pricing.utcOffsets);
 
+export const useEarlierDestinationIds = () =>
+  useEngineState((state) => state.standing.earlierDestinationIds);
+
 export const usePendingEventCount = () =>
   useEngineState(({ entries }) => entries.filter(({ status }) => status === "pending").length);
 

@@ -12,8 +12,12 @@ export const UNKNOWN_STANDING = {
   discountGrants: [],
   waivers: [],
   pricing: INITIAL_PRICING,
-  rides: []
+  rides: [],
+  earlierDestinationIds: []
 };
+
+/** A standing that version 1.0.0 stored or served has no `earlierDestinationIds`. */
+const migrateStanding = (standing) => ({ earlierDestinationIds: [], ...standing });
 
 /** Keeps the latest `GET /standing` of one rider in memory and in storage. */
 export function createStandingCache({ storage, userId, clock, sendRequest, onChange }) {
@@ -23,7 +27,7 @@ export function createStandingCache({ storage, userId, clock, sendRequest, onCha
 
   async function loadStanding() {
     const standing = await readStoredObject(storage, storageKey);
-    if (standing && appliedRequestNumber === 0) onChange(standing);
+    if (standing && appliedRequestNumber === 0) onChange(migrateStanding(standing));
   }
 
   /** Resolves to true once the response is stored, or to false if a later request overtook it. */
@@ -35,7 +39,7 @@ export function createStandingCache({ storage, userId, clock, sendRequest, onCha
     if (requestNumber < appliedRequestNumber) return false;
 
     const fetchedAt = Date.parse(serverTime);
-    const standing = { ...fields, fetchedAt, rides: rides.map(deserializeRide) };
+    const standing = migrateStanding({ ...fields, fetchedAt, rides: rides.map(deserializeRide) });
     appliedRequestNumber = requestNumber;
     applyServerTime(fetchedAt);
     onChange(standing);

@@ -7,10 +7,11 @@ import { DeferredContent } from "@/components/deferred-content";
 import { StatusPill } from "@/components/status-pill";
 import { modeColors, sizes, spacing } from "@/design/tokens";
 import { useFormat } from "@/hooks/use-format";
+import { useEarlierDestinationIds } from "@/rides/ride-hooks";
 import { BoardingCard } from "@/screens/destination/boarding-card";
 import { LineSegment } from "@/screens/destination/line-segment";
 import { RecentDestinations } from "@/screens/destination/recent-destinations";
-import { listRecentDestinations } from "@/screens/destination/stop-list-items";
+import { listRecentDestinations, listRecentStopIds } from "@/screens/destination/stop-list-items";
 import { StopSearch } from "@/screens/destination/stop-search";
 
 const MIN_SEARCHABLE_STOP_COUNT = 7;
@@ -39,9 +40,10 @@ export function StopListHeader({
 }) {
   const creditAgorot = destinations[0]?.quote.transferCreditAgorot;
   const [hasTransferHint] = useState(creditAgorot > 0);
-  const [initialRides] = useState(rides);
+  const earlierDestinationIds = useEarlierDestinationIds();
+  const [recentStopIds] = useState(() => listRecentStopIds(rides, earlierDestinationIds));
   const otherDestinations = destinations.filter(({ key }) => key !== currentKey);
-  const recentDestinations = listRecentDestinations(otherDestinations, initialRides);
+  const recentDestinations = listRecentDestinations(otherDestinations, recentStopIds);
   const hasSearch = destinations.length >= MIN_SEARCHABLE_STOP_COUNT;
   const hasShortcuts = recentDestinations.length > 0 && query === "";
   return (

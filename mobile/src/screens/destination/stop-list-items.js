@@ -17,10 +17,15 @@ export function listDestinations(boarding) {
   });
 }
 
-/** Returns those of `destinations` that `rides` went to, the most recent first. */
-export function listRecentDestinations(destinations, rides) {
+/** Returns the distinct stop ids of `rides` and `earlierDestinationIds`, the most recent first. */
+export function listRecentStopIds(rides, earlierDestinationIds) {
   const stopIds = rides.filter(isRideBillable).map(({ toStopId }) => toStopId);
-  return [...new Set(stopIds.reverse())]
+  return [...new Set([...earlierDestinationIds, ...stopIds].reverse())];
+}
+
+/** Returns the first of `recentStopIds` that are among `destinations`, as destinations. */
+export function listRecentDestinations(destinations, recentStopIds) {
+  return recentStopIds
     .map((stopId) => destinations.find(({ stop }) => stop.stopId === stopId))
     .filter(Boolean)
     .slice(0, MAX_RECENT_COUNT);

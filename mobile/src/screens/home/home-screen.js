@@ -4,7 +4,12 @@ import { StyleSheet, View } from "react-native";
 
 import { Screen } from "@/components/screen";
 import { spacing } from "@/design/tokens";
-import { useActiveRide, useAreRidesLoaded, useRideEngine } from "@/rides/ride-hooks";
+import {
+  useActiveRide,
+  useAreRidesLoaded,
+  useEarlierDestinationIds,
+  useRideEngine
+} from "@/rides/ride-hooks";
 import { ActiveRideCard } from "@/screens/home/active-ride-card";
 import { FirstRideGuide } from "@/screens/home/first-ride-guide";
 import { Greeting } from "@/screens/home/greeting";
@@ -21,6 +26,7 @@ import { useRecordedRides } from "@/screens/ticket/use-recorded-rides";
 const HomeContent = memo(function HomeContent({ activeRide, rides, isLoaded }) {
   const engine = useRideEngine();
   const billableRides = rides.filter(isRideBillable);
+  const hasRidden = useEarlierDestinationIds().length > 0 || billableRides.length > 0;
   return (
     <Screen isTab onRefresh={engine.synchronize} footer={<ScanButton />}>
       <View style={styles.header}>
@@ -33,7 +39,7 @@ const HomeContent = memo(function HomeContent({ activeRide, rides, isLoaded }) {
       <NoticeList />
       <SurveyBanner />
       <RecentRides rides={billableRides} />
-      {isLoaded && billableRides.length === 0 && <FirstRideGuide />}
+      {isLoaded && !hasRidden && <FirstRideGuide />}
       {isLoaded && <RideScreenLoader />}
     </Screen>
   );

@@ -77,6 +77,18 @@ describe("stop list", () => {
     await pressButton(/^Recent: .Harbour/);
     expect(screen.getByRole("radio", { name: /Harbour/ })).toBeChecked();
   });
+
+  test("shortcuts from earlier periods follow this period's, the latest first", async () => {
+    const rides = [buildRide({ ageMs: DAY_MS, toStopId: "Harbour" })];
+    const earlierDestinationIds = ["Market", "Harbour", "Museum"];
+    await renderRideApp({ url, standing: { rides, earlierDestinationIds } });
+    const shortcuts = screen.getAllByRole("button", { name: /^Recent/ });
+    expect(shortcuts.map(({ props }) => normalizeText(props.accessibilityLabel))).toEqual([
+      "Recent: Harbour, ₪14.50",
+      "Recent: Museum, ₪8.00",
+      "Recent: Market, ₪8.00"
+    ]);
+  });
 });
 
 describe("code", () => {

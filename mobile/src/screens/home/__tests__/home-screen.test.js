@@ -77,3 +77,13 @@ test("a ride that the server refuses keeps its ticket and leaves the totals", as
   expect(screen.getByRole("button", { name: /Show ticket/ })).toBeOnTheScreen();
   expectTotals(/Today₪0\.00/);
 });
+
+test("a rider who has never ridden sees the guide", async () => {
+  await renderRideApp();
+  expect(queryText("How it works")).toBeOnTheScreen();
+});
+
+test("the guide does not return when a new period opens", async () => {
+  await renderRideApp({ standing: { earlierDestinationIds: ["Market"] } });
+  expect(queryText("How it works")).toBeNull();
+});
