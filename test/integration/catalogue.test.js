@@ -206,6 +206,15 @@ test("a scan after preloading reads no file", async (t) => {
   assert.equal(readText.mock.callCount(), 0);
 });
 
+test("overlapping preloads read each file once", async (t) => {
+  const { phone, catalogue } = await createReadyPhone(t);
+  const readText = t.mock.method(phone.files, "readText");
+  await Promise.all([catalogue.preloadParts(), catalogue.preloadParts()]);
+  const fileNames = readText.mock.calls.map((call) => call.arguments[0]);
+  assert.notEqual(fileNames.length, 0);
+  assert.equal(fileNames.length, new Set(fileNames).size);
+});
+
 test("a preloaded part is not used after a refresh has replaced it", async (t) => {
   const { backend, catalogue, code } = await createReadyPhone(t);
   await catalogue.preloadParts();

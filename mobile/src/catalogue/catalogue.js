@@ -20,6 +20,7 @@ export function createCatalogue({ files, apiClient }) {
   let manifest = null;
   let loadPromise = null;
   let refreshPromise = null;
+  let preloadPromise = Promise.resolve();
   // Maps a part's name to { checksum, content }.
   const preloadedParts = new Map();
 
@@ -76,8 +77,7 @@ export function createCatalogue({ files, apiClient }) {
     if (getStatus() === "ready") store.setState({ status: "missing" });
   }
 
-  /** Parses the stored parts into memory, one at a time, so that a scan waits for no file. */
-  async function preloadParts() {
+  async function readPartsIntoMemory() {
     await load();
     const manifestAtStart = manifest;
     if (!manifestAtStart) return;
@@ -88,6 +88,15 @@ export function createCatalogue({ files, apiClient }) {
     } catch {
       if (manifest === manifestAtStart) markIncomplete();
     }
+  }
+
+  /**
+   * Parses the stored parts into memory, one at a time, so that a scan waits for no file. Runs are
+   * sequential, because overlapping ones would parse each part twice.
+   */
+  function preloadParts() {
+    preloadPromise = preloadPromise.then(readPartsIntoMemory);
+    return preloadPromise;
   }
 
   /** Resolves to the boarding of the six-digit `code` from local files, or to null. */
